@@ -1,0 +1,98 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { LocalDate, LocalTime } from './calendar';
+
+// Hermes keeps the previous zone in Date after the device's zone changes. This module therefore
+// uses only Date's UTC methods, and Intl with an explicit timeZone.
+
+/** An instant with the UTC offset that applied where it was recorded. */
+export interface RecordedTime {
+  /** UTC, in the form of Date.toISOString(). */
+  createdAt: string;
+  /** Positive east of UTC. */
+  timeZoneOffsetMinutes: number;
+}
+
+const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
+
+function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    wallClockFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  wallClockFormats.set(timeZone, format);
+  return format;
+}
+
+export function getOffsetMinutes(instant: Date, timeZone: string): number {
+  const parts = getWallClockFormat(timeZone).formatToParts(instant);
+  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
+    Number(parts.find((part) => part.type === type)?.value);
+  const wallClockMs = Date.UTC(
+    getPart('year'),
+    getPart('month') - 1,
+    getPart('day'),
+    getPart('hour'),
+    getPart('minute'),
+  );
+  return wallClockMs / millisecondsInMinute - Math.floor(instant.getTime() / millisecondsInMinute);
+}
+
+export function toRecordedTime(instant: Date, timeZone: string): RecordedTime {
+  return {
+    createdAt: instant.toISOString(),
+    timeZoneOffsetMinutes: getOffsetMinutes(instant, timeZone),
+  };
+}
+
+function toWallClockString({ createdAt, timeZoneOffsetMinutes }: RecordedTime): string {
+  return new Date(
+    Date.parse(createdAt) + timeZoneOffsetMinutes * millisecondsInMinute,
+  ).toISOString();
+}
+
+export function getLocalDate(time: RecordedTime): LocalDate {
+  return toWallClockString(time).slice(0, 10);
+}
+
+export function getLocalTime(time: RecordedTime): LocalTime {
+  return toWallClockString(time).slice(11, 16);
+}
+
+function toInstant(localDate: LocalDate, localTime: LocalTime, offsetMinutes: number): Date {
+  return new Date(Date.parse(`${localDate}T${localTime}Z`) - offsetMinutes * millisecondsInMinute);
+}
+
+/** Returns the instant at which clocks in `timeZone` show `localDate` and `localTime`. */
+export function resolveWallClock(
+  localDate: LocalDate,
+  localTime: LocalTime,
+  timeZone: string,
+): RecordedTime {
+  // The offset depends on the instant, so a second pass corrects an estimate near a DST change.
+  const estimatedOffset = getOffsetMinutes(toInstant(localDate, localTime, 0), timeZone);
+  const offset = getOffsetMinutes(toInstant(localDate, localTime, estimatedOffset), timeZone);
+  return toRecordedTime(toInstant(localDate, localTime, offset), timeZone);
+}
+
+/** Moves `time` to another wall-clock time. A time recorded outside `timeZone` keeps its offset. */
+export function moveRecordedTime(
+  time: RecordedTime,
+  localDate: LocalDate,
+  localTime: LocalTime,
+  timeZone: string,
+): RecordedTime {
+  const { createdAt, timeZoneOffsetMinutes } = time;
+  if (getOffsetMinutes(new Date(createdAt), timeZone) === timeZoneOffsetMinutes) {
+    return resolveWallClock(localDate, localTime, timeZone);
+  }
+  const instant = toInstant(localDate, localTime, timeZoneOffsetMinutes);
+  return { createdAt: instant.toISOString(), timeZoneOffsetMinutes };
+}

@@ -1,0 +1,6 @@
+export type HapticPattern = 'light' | 'success' | 'error';
+
+export interface Haptics {
+  /** Never throws. */
+  playPattern(pattern: HapticPattern): void;
+}

@@ -1,0 +1,5 @@
+import type { LocaleSettings } from '../domain/formatter';
+
+export interface Locale {
+  getSettings(): LocaleSettings;
+}
