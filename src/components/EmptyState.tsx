@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Mood } from '../domain/mood';
+import { Landscape } from './artwork/Landscape';
+import { MoodIcon } from './artwork/MoodIcon';
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  /** The weather of the artwork. */
+  mood?: Mood;
+  /** The action that the user can take. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ title, message, mood = 4, children }: EmptyStateProps): ReactNode {
+  return (
+    <Card>
+      <View className={`items-center pt-4 bg-moodTint${mood}`}>
+        <MoodIcon mood={mood} size={104} />
+        <Landscape className="-mt-6" />
+      </View>
+      <View className="gap-1.5 p-5">
+        <Text role="heading" variant="title" className="text-center">
+          {title}
+        </Text>
+        <Text color="textSecondary" className="text-center">
+          {message}
+        </Text>
+        {children && <View className="mt-2.5 gap-2">{children}</View>}
+      </View>
+    </Card>
+  );
+}
