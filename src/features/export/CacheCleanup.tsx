@@ -1,0 +1,3 @@
+export function CacheCleanup(): null {
+  return null;
+}

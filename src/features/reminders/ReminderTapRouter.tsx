@@ -1,0 +1,3 @@
+export function ReminderTapRouter(): null {
+  return null;
+}

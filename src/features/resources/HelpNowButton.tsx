@@ -1,0 +1,3 @@
+export function HelpNowButton(_props: { regionCode?: string | null }): null {
+  return null;
+}

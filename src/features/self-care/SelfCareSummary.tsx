@@ -1,0 +1,3 @@
+export function SelfCareSummary(): null {
+  return null;
+}
