@@ -1,0 +1,52 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { advanceTime } from './renderApp';
+
+type Name = string | RegExp;
+
+const user = userEvent.setup();
+
+/** Taps the one visible control that has `role` and the accessible name `name`. */
+export async function press(name: Name, role = 'button') {
+  await user.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function openTab(name: string) {
+  await press(name, 'tab');
+}
+
+/** Replaces the text of the field that has the label `label`. */
+export async function enterText(label: Name, text: string) {
+  const field = screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
+  await user.paste(field!, text);
+  await advanceTime();
+}
+
+/** Opens the DateTimeRow named `title` and picks `value`: YYYY-MM-DD or HH:mm. */
+export async function pickDateTime(title: string, value: string) {
+  await press(new RegExp(`^${title}, `));
+  await enterText('Picker value', value);
+  await press('Done');
+}
+
+/** Logs a check-in from Home in two taps. */
+export async function logMood(moodLabel: string) {
+  await press(moodLabel);
+  await press('Save');
+}
+
+export async function openTriggerStep(moodLabel = 'Good') {
+  await press(moodLabel);
+  await press('Next');
+}
+
+export async function openDetailsStep(moodLabel = 'Good') {
+  await openTriggerStep(moodLabel);
+  await press('Next');
+}
+
+export async function addTrigger(name: string) {
+  await enterText('Add trigger', name);
+  await press('Add');
+}

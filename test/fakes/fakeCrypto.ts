@@ -1,0 +1,14 @@
+import type { Crypto } from '../../src/services/crypto';
+
+/** Uses Web Crypto, which both Node and the browser provide. */
+export function createFakeCrypto(): Crypto {
+  return {
+    createUuid: () => crypto.randomUUID(),
+    async hashSha256(text) {
+      const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+      return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join(
+        '',
+      );
+    },
+  };
+}
