@@ -1,0 +1,46 @@
+import type { IconName } from '../../components/Icon';
+import type { Formatter } from '../../domain/formatter';
+import { getResourceTarget, type ResourceType } from '../../domain/resource';
+
+/** What bundled resources and the user's own have in common. */
+export interface Resource {
+  id: string;
+  title: string;
+  type: ResourceType;
+  /** As people write it, such as "(202) 555-0142" or "example.org". */
+  value: string;
+  note?: string;
+  smsKeyword?: string;
+  /** Times are HH:mm, as in "Mon-Fri 09:00-19:00 ET". */
+  hours?: string;
+}
+
+export type Contact = Pick<Resource, 'type' | 'value' | 'smsKeyword' | 'note'>;
+
+export const RESOURCE_ICONS: Record<ResourceType, IconName> = {
+  phone: 'call',
+  text: 'chatbubble',
+  web: 'globe-outline',
+};
+
+function getHostName(value: string): string {
+  return getResourceTarget('web', value)?.match(/\/\/(?:www\.)?([^/?#]+)/)?.[1] ?? value;
+}
+
+/** Returns what a tap does, such as "Text HOME to 741741". */
+export function formatAction({ type, value, smsKeyword }: Contact): string {
+  if (type === 'phone') return `Call ${value}`;
+  if (type === 'web') return `Open ${getHostName(value)}`;
+  return smsKeyword ? `Text ${smsKeyword} to ${value}` : `Text ${value}`;
+}
+
+function formatHours(hours: string, { formatTime }: Formatter): string {
+  return hours
+    .replaceAll('-', '–')
+    .replace(/\d\d:\d\d/g, (time) => (time === '24:00' ? 'midnight' : formatTime(time)));
+}
+
+/** Returns the opening hours and the note, which may both be absent. */
+export function listDetails({ hours, note }: Resource, formatter: Formatter): string[] {
+  return [hours ? formatHours(hours, formatter) : '', note ?? ''].filter(Boolean);
+}
