@@ -17,9 +17,9 @@ function describeLocation({ placeName }: CheckInLocation): string {
   return placeName ?? 'Approximate area, without a name';
 }
 
-function describeRequest({ location, locationStatus }: Draft): string {
+function describeRequest({ location, isLocationPending }: Draft): string {
   if (location) return describeLocation(location);
-  return locationStatus === 'pending' ? 'Finding your area…' : 'Not available right now';
+  return isLocationPending ? 'Finding your area…' : 'Not available right now';
 }
 
 /** An edit can remove the stored location, but never reads a new one. */
@@ -46,7 +46,9 @@ function CurrentLocationRow(): ReactNode {
   const updateSettings = useUpdateSettings();
   const draftStore = useDraftStore();
   const description = useDraft(describeRequest);
-  const isOn = useDraft((draft) => draft.isLocationIncluded) && status === 'granted';
+  const isOn = useDraft(
+    (draft) => draft.isLocationIncluded && (status === 'granted' || draft.location !== null),
+  );
 
   async function toggleLocation(isLocationIncluded: boolean): Promise<void> {
     const needsPermission = isLocationIncluded && status !== 'granted';
@@ -54,13 +56,13 @@ function CurrentLocationRow(): ReactNode {
     // Switching off applies to this check-in even if the choice cannot be remembered.
     draftStore.setState({ isLocationIncluded });
     updateSettings({ isLocationEnabled: isLocationIncluded });
-    const { location, locationStatus } = draftStore.getState();
-    if (isLocationIncluded && !location && locationStatus !== 'pending') {
+    const { location, isLocationPending } = draftStore.getState();
+    if (isLocationIncluded && !location && !isLocationPending) {
       await requestLocation(draftStore, locationService, writeDatabase);
     }
   }
 
-  if (status === 'denied') {
+  if (status === 'denied' && !isOn) {
     return (
       <ListRow {...ROW} subtitle="Allow it in your phone’s settings" onPress={openSystemSettings} />
     );

@@ -29,7 +29,7 @@ export function MoodSky({ title, mood }: { title: string; mood: Mood | null }): 
   return (
     <View className="grow">
       <View className="grow items-center justify-center px-5">
-        <Text role="heading" variant={isCompact ? 'title' : 'display'} className="text-center">
+        <Text role="heading" variant={isCompact ? 'title' : 'display'} className="mb-2 text-center">
           {isCompact ? title.replace('\n', ' ') : title}
         </Text>
         <SpringIn key={mood}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../hooks/useLocale';
-import { getReadings, isMovedToEarlierDay, type Draft } from './draft';
+import { isMovedToEarlierDay, type Draft } from './draft';
 import { useDraft } from './draftStore';
 
 function getSubtitle(draft: Draft): string {
@@ -13,7 +13,7 @@ function getSubtitle(draft: Draft): string {
 
 export function StepsField(): ReactNode {
   const { formatNumber } = useLocale();
-  const steps = useDraft((draft) => getReadings(draft).steps);
+  const steps = useDraft((draft) => (isMovedToEarlierDay(draft) ? null : draft.steps));
   const subtitle = useDraft(getSubtitle);
   return (
     <ListRow

@@ -33,7 +33,7 @@ export interface Draft {
   sleepHours: number | null;
   steps: number | null;
   location: CheckInLocation | null;
-  locationStatus: 'idle' | 'pending' | 'settled';
+  isLocationPending: boolean;
   isLocationIncluded: boolean;
   isSupportSheetOpen: boolean;
 }
@@ -54,7 +54,7 @@ export function createDraft(id: string, openedOn: LocalDate): Draft {
     sleepHours: null,
     steps: null,
     location: null,
-    locationStatus: 'idle',
+    isLocationPending: false,
     isLocationIncluded: false,
     isSupportSheetOpen: false,
   };
@@ -77,16 +77,19 @@ export function createEditDraft(original: CheckIn, openedOn: LocalDate): Draft {
   };
 }
 
-/** Steps and location describe the day on which they were read, so an earlier day gets none. */
 export function isMovedToEarlierDay({ original, time, openedOn }: Draft): boolean {
   return original === null && time !== null && getLocalDate(time) < openedOn;
 }
 
-/** Returns the steps and location that are stored with the check-in of `draft`. */
-export function getReadings(draft: Draft): Pick<CheckIn, 'steps'> & CheckInLocation {
-  if (isMovedToEarlierDay(draft)) return { steps: null, ...EMPTY_LOCATION };
-  const location = draft.isLocationIncluded ? draft.location : null;
-  return { steps: draft.steps, ...(location ?? EMPTY_LOCATION) };
+/** The steps of a new check-in on `localDate`. A count applies only to the day it was read on. */
+export function getStepsForDate(draft: Draft, localDate: LocalDate): number | null {
+  return localDate === draft.openedOn ? draft.steps : null;
+}
+
+/** The location of a new check-in on `localDate`. An earlier day gets none. */
+export function getLocationForDate(draft: Draft, localDate: LocalDate): CheckInLocation {
+  const isApplicable = draft.isLocationIncluded && localDate >= draft.openedOn;
+  return (isApplicable && draft.location) || EMPTY_LOCATION;
 }
 
 export function getNoteError(note: string): string | null {

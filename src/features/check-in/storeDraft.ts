@@ -3,10 +3,10 @@ import { updateSettings } from '../../db/settings';
 import { upsertTrigger } from '../../db/triggers';
 import { EMPTY_LOCATION, type CheckIn } from '../../domain/checkIn';
 import type { Mood } from '../../domain/mood';
-import type { RecordedTime } from '../../domain/recordedTime';
+import { getLocalDate, type RecordedTime } from '../../domain/recordedTime';
 import { sanitizeText } from '../../domain/text';
 import type { Database } from '../../services/database';
-import { getReadings, hasNewTriggerName, type Draft } from './draft';
+import { getLocationForDate, getStepsForDate, hasNewTriggerName, type Draft } from './draft';
 
 interface StoreOptions {
   mood: Mood;
@@ -36,11 +36,18 @@ export function storeDraft(
     energy: draft.energy,
     sleepHours: draft.sleepHours,
   };
+  const localDate = getLocalDate(input);
   // An edit starts from the stored row, which may have received a late reading since it opened.
   const stored = draft.original && findCheckIn(database, draft.id);
   const checkIn: CheckIn = stored
     ? { ...stored, ...input, ...(draft.isLocationIncluded ? {} : EMPTY_LOCATION) }
-    : { id: draft.id, source: 'phone', ...input, ...getReadings(draft) };
+    : {
+        id: draft.id,
+        source: 'phone',
+        ...input,
+        steps: getStepsForDate(draft, localDate),
+        ...getLocationForDate(draft, localDate),
+      };
   upsertCheckIn(database, checkIn);
 
   if (draft.sleepHours !== null && draft.sleepHours !== draft.original?.sleepHours) {

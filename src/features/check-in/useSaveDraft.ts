@@ -51,7 +51,7 @@ export function useSaveDraft(): () => void {
     }
     const time = draft.time ?? now;
     const isSupportSheetOpen = isLowMood(mood) && getLocalDate(time) === getLocalDate(now);
-    draftStore.setState({ status: 'saved', time, isSupportSheetOpen });
+    draftStore.setState({ status: 'saved', isSupportSheetOpen });
     showSuccessToast('Check-in saved', { label: 'Undo', onPress: undoSave });
     analytics.track('check_in_saved');
   };
