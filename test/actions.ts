@@ -8,7 +8,11 @@ const user = userEvent.setup();
 
 /** Taps the one visible control that has `role` and the accessible name `name`. */
 export async function press(name: Name, role = 'button') {
-  await user.press(screen.getByRole(role, { name }));
+  // `name` also matches text inside a control, so an exact label takes precedence.
+  const labelledControl = screen
+    .queryAllByRole(role, { name })
+    .find((control) => control.props.accessibilityLabel === name);
+  await user.press(labelledControl ?? screen.getByRole(role, { name }));
   await advanceTime();
 }
 

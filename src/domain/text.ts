@@ -20,14 +20,18 @@ export function getLengthError(text: string, maxLength: number): string | null {
   return `That’s ${excessCount} ${excessCount === 1 ? 'character' : 'characters'} too long.`;
 }
 
-/** Uppercasing first makes "ß" equal "ss"; the replacement makes both Greek sigmas equal. */
-export function foldCase(text: string): string {
-  return text.toUpperCase().toLowerCase().replaceAll('ς', 'σ');
+/** Removes the differences of case, Unicode form and apostrophe style. SQLite folds ASCII only. */
+export function foldText(text: string): string {
+  // Uppercasing first makes "ß" equal "ss", and the first replacement unifies the Greek sigmas.
+  return text
+    .normalize('NFKD')
+    .toUpperCase()
+    .toLowerCase()
+    .replaceAll('ς', 'σ')
+    .replaceAll('’', "'");
 }
 
-/** Removes case, accents and apostrophe style from `text`. SQLite folds ASCII only. */
+/** Like foldText, and removes accents. */
 export function normalizeSearchText(text: string): string {
-  return foldCase(text.normalize('NFKD'))
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('’', "'");
+  return foldText(text).replace(/[\u0300-\u036f]/g, '');
 }

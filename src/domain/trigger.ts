@@ -1,4 +1,4 @@
-import { foldCase, getLengthError, sanitizeLine } from './text';
+import { foldText, getLengthError, sanitizeLine } from './text';
 
 export const MAX_TRIGGER_NAME_LENGTH = 40;
 
@@ -13,7 +13,7 @@ export interface Trigger {
 
 /** Two names are duplicates when their normalized forms are equal. */
 export function normalizeTriggerName(name: string): string {
-  return foldCase(sanitizeLine(name).normalize('NFKD')).normalize('NFC');
+  return foldText(sanitizeLine(name));
 }
 
 export function getTriggerNameError(name: string): string | null {
