@@ -30,3 +30,22 @@ export function upsertTrigger(
   if (!row) throw new Error(`The upsert of trigger ${trigger.id} returned no row`);
   return row.id;
 }
+
+/** Throws if `name` duplicates the name of another trigger. */
+export function renameTrigger(database: Database, id: string, name: string): void {
+  database.runSync('UPDATE triggers SET name = ?, normalizedName = ? WHERE id = ?', [
+    sanitizeLine(name),
+    normalizeTriggerName(name),
+    id,
+  ]);
+}
+
+/** Archives the trigger instead if a check-in contains it. */
+export function deleteTrigger(database: Database, id: string): void {
+  database.runSync('DELETE FROM triggers WHERE id = ? AND useCount = 0', [id]);
+  database.runSync('UPDATE triggers SET isArchived = 1 WHERE id = ?', [id]);
+}
+
+export function restoreTrigger(database: Database, id: string): void {
+  database.runSync('UPDATE triggers SET isArchived = 0 WHERE id = ?', [id]);
+}
