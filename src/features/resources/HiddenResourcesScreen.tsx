@@ -1,12 +1,56 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
-import { PageTitle } from '../../components/Headers';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { NavigationHeader, SectionHeader } from '../../components/Headers';
+import { RowButton } from '../../components/RowButton';
 import { Screen } from '../../components/Screen';
+import { unhideResource } from '../../db/resources';
+import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import type { RootScreenProps } from '../../navigation/routes';
+import type { BundledResource } from './regions';
+import { ResourceRow } from './ResourceRow';
+import { formatAction } from './resourceText';
+import { useHiddenResources } from './useHiddenResources';
 
-export function HiddenResourcesScreen(): ReactNode {
+function HiddenResourceRow({ resource }: { resource: BundledResource }): ReactNode {
+  const writeDatabase = useDatabaseWrite();
   return (
-    <Screen>
-      <PageTitle title="Hidden" />
+    <ResourceRow
+      resource={resource}
+      trailing={
+        <RowButton
+          label={`Show ${resource.title}, ${formatAction(resource)}`}
+          text="Show"
+          onPress={() => writeDatabase((database) => unhideResource(database, resource.id))}
+        />
+      }
+    />
+  );
+}
+
+export function HiddenResourcesScreen({
+  navigation,
+}: RootScreenProps<'HiddenResources'>): ReactNode {
+  const { hiddenGroups } = useHiddenResources();
+  return (
+    <Screen header={<NavigationHeader title="Hidden resources" />}>
+      {hiddenGroups.map(({ title, resources }) => (
+        <Fragment key={title}>
+          <SectionHeader title={title} />
+          <ListCard>
+            {resources.map((resource) => (
+              <HiddenResourceRow key={resource.id} resource={resource} />
+            ))}
+          </ListCard>
+        </Fragment>
+      ))}
+      {hiddenGroups.length === 0 && (
+        <EmptyState title="Nothing is hidden" message="Every resource is back in its list.">
+          <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }
