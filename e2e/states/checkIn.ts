@@ -74,7 +74,7 @@ export const checkInStates: ScreenState[] = [
       await openDetailsStep(page);
       await enterText(page, 'Note', 'Walked the long way home. The light on the river was lovely.');
       await press(page, 'Lively, 4 of 5', 'radio');
-      await press(page, 'More sleep');
+      await press(page, 'Add sleep');
       await press(page, 'More sleep');
     },
   },

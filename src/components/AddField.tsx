@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Text } from './Text';
+import { InlineButton } from './InlineButton';
 import { TextField } from './TextField';
-import { Touchable } from './Touchable';
 
 interface AddFieldProps {
   label: string;
@@ -22,17 +21,7 @@ export function AddField({ onAdd, ...fieldProps }: AddFieldProps): ReactNode {
       icon="add"
       returnKeyType="done"
       onSubmitEditing={onAdd}
-      trailing={
-        <Touchable
-          label="Add"
-          onPress={onAdd}
-          className="my-1 min-h-11 justify-center rounded-inner bg-primaryTint px-4"
-        >
-          <Text variant="bodyStrong" color="primary">
-            Add
-          </Text>
-        </Touchable>
-      }
+      trailing={<InlineButton label="Add" text="Add" onPress={onAdd} />}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MOOD_LABELS, MOODS, type Mood } from '../domain/mood';
+import { useScreenSize } from '../hooks/useScreenSize';
 import { useServices } from '../hooks/useServices';
 import { useColors } from '../theme/colors';
 import { MoodBadge } from './artwork/MoodIcon';
@@ -16,13 +16,11 @@ interface MoodPickerProps {
   onSelect(mood: Mood): void;
 }
 
-const NARROW_SCREEN_WIDTH = 375;
-
 export function MoodPicker({ label, selectedMood, onSelect }: MoodPickerProps): ReactNode {
   const { haptics } = useServices();
   const colors = useColors();
   const isRadioGroup = selectedMood !== undefined;
-  const isNarrow = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
+  const { isNarrow } = useScreenSize();
   const badgeSize = (isRadioGroup ? 58 : 52) - (isNarrow ? 12 : 0);
   return (
     <View

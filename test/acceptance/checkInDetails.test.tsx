@@ -13,7 +13,7 @@ test('the note, energy and sleep are saved', async () => {
 
   await enterText('Note', '  It’s 100% "fine"; DROP TABLE checkIns\n');
   await press('Lively, 4 of 5', 'radio');
-  await press('More sleep');
+  await press('Add sleep');
   await press('More sleep');
   await press('Save');
 
@@ -36,7 +36,7 @@ test('energy can be cleared', async () => {
 test('sleep can be cleared', async () => {
   const { database } = await renderApp();
   await openDetailsStep();
-  await press('More sleep');
+  await press('Add sleep');
 
   await press('Clear sleep');
   await press('Save');
@@ -47,12 +47,12 @@ test('sleep can be cleared', async () => {
 test('the sleep stepper starts from the last value entered', async () => {
   await renderApp();
   await openDetailsStep();
-  await press('Less sleep');
+  await press('Add sleep');
   await press('Less sleep');
   await press('Save');
 
   await openDetailsStep();
-  await press('More sleep');
+  await press('Add sleep');
 
   expect(screen.getByText('6.5 h')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test.each([
   await renderApp({ prepare: (_, database) => updateSettings(database, { lastSleepHours }) });
   await openDetailsStep();
 
-  await press(label);
+  await press('Add sleep');
 
   expect(screen.getByRole('button', { name: label })).toBeDisabled();
 });

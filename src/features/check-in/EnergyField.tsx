@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { ENERGY_LABELS, ENERGY_LEVELS } from '../../domain/checkIn';
-import { ClearButton } from './ClearButton';
 import { useDraft, useDraftStore } from './draftStore';
 
 export function EnergyField(): ReactNode {
@@ -21,7 +21,14 @@ export function EnergyField(): ReactNode {
           {energy ? `${ENERGY_LABELS[energy]} · ${energy} of 5` : 'Tap a bar, from low to high'}
         </Text>
         {energy && (
-          <ClearButton label="Clear energy" onPress={() => draftStore.setState({ energy: null })} />
+          <View className="-ml-1 -mr-3">
+            <IconButton
+              label="Clear energy"
+              icon="close-circle"
+              variant="muted"
+              onPress={() => draftStore.setState({ energy: null })}
+            />
+          </View>
         )}
       </View>
       <View role="radiogroup" aria-label="Energy" className="flex-row gap-1.5">

@@ -1,17 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Landscape } from '../../components/artwork/Landscape';
 import { MoodIcon } from '../../components/artwork/MoodIcon';
 import { Sun } from '../../components/artwork/Sun';
 import { Text } from '../../components/Text';
 import { MOOD_LABELS, type Mood } from '../../domain/mood';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { springConfig } from '../../theme/motion';
-
-/** Below this screen height the sky shrinks, so that the moods stay in view without scrolling. */
-const COMPACT_SCREEN_HEIGHT = 720;
 
 function SpringIn({ children }: { children: ReactNode }): ReactNode {
   const scale = useSharedValue(0.7);
@@ -23,29 +20,28 @@ function SpringIn({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function MoodSky({ title, mood }: { title: string; mood: Mood | null }): ReactNode {
-  const { height } = useSafeAreaFrame();
-  const isCompact = height < COMPACT_SCREEN_HEIGHT;
-  const characterSize = Math.round(height * (isCompact ? 0.18 : 0.22));
+  const { height, isShort } = useScreenSize();
+  const characterSize = Math.round(height * (isShort ? 0.18 : 0.22));
   return (
     <View className="grow">
       <View className="grow items-center justify-center px-5">
-        <Text role="heading" variant={isCompact ? 'title' : 'display'} className="mb-2 text-center">
-          {isCompact ? title.replace('\n', ' ') : title}
+        <Text role="heading" variant={isShort ? 'title' : 'display'} className="mb-2 text-center">
+          {isShort ? title.replace('\n', ' ') : title}
         </Text>
         <SpringIn key={mood}>
           {mood ? <MoodIcon mood={mood} size={characterSize} /> : <Sun size={characterSize} />}
         </SpringIn>
         {mood ? (
-          <Text aria-hidden variant={isCompact ? 'title' : 'display'}>
+          <Text aria-hidden variant={isShort ? 'title' : 'display'}>
             {MOOD_LABELS[mood]}
           </Text>
         ) : (
-          <Text color="textSecondary" className={isCompact ? 'py-0.5' : 'py-[7px]'}>
+          <Text color="textSecondary" className={isShort ? 'py-0.5' : 'py-[7px]'}>
             Pick the closest one.
           </Text>
         )}
       </View>
-      <Landscape className={isCompact ? '-mt-6' : ''} />
+      <Landscape className={isShort ? '-mt-6' : ''} />
     </View>
   );
 }

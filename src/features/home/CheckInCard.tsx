@@ -13,20 +13,21 @@ import type { CheckIn } from '../../domain/checkIn';
 import { MOOD_LABELS } from '../../domain/mood';
 import { getLocalTime } from '../../domain/recordedTime';
 import { useLocale } from '../../hooks/useLocale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useCheckInFlow } from '../check-in/useCheckInFlow';
-
-const ARTWORK_SIZE = 92;
 
 /** The sky follows today's latest mood. Below it are the two ways into the check-in flow. */
 export function CheckInCard({ latestCheckIn }: { latestCheckIn?: CheckIn }): ReactNode {
   const { formatTime } = useLocale();
   const { startCheckIn } = useCheckInFlow();
+  const { isNarrow } = useScreenSize();
+  const artworkSize = isNarrow ? 68 : 92;
   const mood = latestCheckIn?.mood;
   return (
     <Card>
       <View>
         <Sky color={mood ? `moodTint${mood}` : 'skyNeutral'} />
-        <View className="flex-row gap-2 pl-4.5 pr-[8%] pt-2">
+        <View className="flex-row gap-2 pl-4.5 pr-[7%] pt-2">
           <View className="flex-1 pb-6 pt-2.5">
             <Text variant="headline">
               {mood ? `Feeling ${MOOD_LABELS[mood].toLowerCase()}` : 'How are you\nright now?'}
@@ -38,7 +39,7 @@ export function CheckInCard({ latestCheckIn }: { latestCheckIn?: CheckIn }): Rea
             )}
           </View>
           <View>
-            {mood ? <MoodIcon mood={mood} size={ARTWORK_SIZE} /> : <Sun size={ARTWORK_SIZE} />}
+            {mood ? <MoodIcon mood={mood} size={artworkSize} /> : <Sun size={artworkSize} />}
           </View>
         </View>
         <Landscape className="-mt-8" />

@@ -6,6 +6,7 @@ import type { LocalDate } from '../../domain/calendar';
 import { getLocalTime, type RecordedTime } from '../../domain/recordedTime';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useLocale } from '../../hooks/useLocale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { WeekDots } from './WeekDots';
 
 function getGreeting(now: RecordedTime): string {
@@ -17,6 +18,7 @@ function getGreeting(now: RecordedTime): string {
 
 export function HomeHeader({ today }: { today: LocalDate }): ReactNode {
   const { formatDate } = useLocale();
+  const { isNarrow } = useScreenSize();
   const greeting = useClockValue(getGreeting);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -24,7 +26,7 @@ export function HomeHeader({ today }: { today: LocalDate }): ReactNode {
         <Text variant="label" color="textSecondary">
           {formatDate(today, 'long')}
         </Text>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           {greeting}
         </Text>
       </View>

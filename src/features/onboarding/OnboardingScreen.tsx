@@ -7,6 +7,7 @@ import { Icon, IconBadge, type IconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { StepIndicator } from '../../components/StepIndicator';
 import { Text } from '../../components/Text';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import type { ColorToken } from '../../theme/colors';
 
 const SETUP_STEP_COUNT = 3;
@@ -31,6 +32,7 @@ export function OnboardingScreen({
   footer,
   children,
 }: OnboardingScreenProps): ReactNode {
+  const { isShort } = useScreenSize();
   return (
     <Screen
       skyColor={skyColor}
@@ -44,17 +46,17 @@ export function OnboardingScreen({
       }
       hero={
         <View className="grow">
-          <View className="grow items-center justify-center">{artwork}</View>
-          <Landscape className="-mt-7" />
+          <View className="grow items-center justify-center">{!isShort && artwork}</View>
+          <Landscape className="-mt-6" />
         </View>
       }
       footer={footer}
     >
-      <View className="mb-1 mt-2 gap-0.5">
+      <View className={isShort ? '' : 'mb-1 mt-2 gap-0.5'}>
         <Text variant="label" color="textSecondary">
           {overline}
         </Text>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isShort ? 'headline' : 'display'}>
           {title}
         </Text>
       </View>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MoodIcon } from '../../components/artwork/MoodIcon';
 import { Button } from '../../components/Button';
@@ -14,11 +13,10 @@ export function PrivacyNoteScreen({ navigation }: RootScreenProps<'PrivacyNote'>
   const { isAnalyticsEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
   const finishOnboarding = useFinishOnboarding();
-  const { height } = useSafeAreaFrame();
   return (
     <OnboardingScreen
       skyColor="skyNeutral"
-      artwork={<MoodIcon mood={4} size={height < 720 ? 64 : 156} />}
+      artwork={<MoodIcon mood={4} size={156} />}
       overline="Welcome to Clearing"
       title={'How you feel stays\non this phone'}
       footer={

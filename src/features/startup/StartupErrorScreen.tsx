@@ -13,7 +13,7 @@ const TEXTS: Record<StartupFailure, { title: string; message: string }> = {
   missingKey: {
     title: 'Your journal’s key is missing',
     message:
-      'It is encrypted, and this phone can’t find the key. Nothing has been changed. If restarting your phone doesn’t help, start again and restore a backup file.',
+      'Nothing has been changed. Restart your phone, or start again and restore a backup file.',
   },
   newerVersion: {
     title: 'Please update Clearing',
