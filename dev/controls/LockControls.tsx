@@ -1,5 +1,34 @@
-import type { FakeServices } from '../../test/fakes/createFakeServices';
+import type { ReactNode } from 'react';
 
-export function LockControls(_props: { services: FakeServices }): null {
-  return null;
+import { Text } from '../../src/components/Text';
+import type { FakeServices } from '../../test/fakes/createFakeServices';
+import { TEST_PASSCODE } from '../testPasscode';
+import { PanelChoice, PanelSection } from './PanelParts';
+
+export function LockControls({ services }: { services: FakeServices }): ReactNode {
+  const { biometrics, lifecycle } = services;
+  return (
+    <>
+      <PanelSection title="Passcode of the Locked scenario">
+        <Text variant="bodyStrong">{TEST_PASSCODE}</Text>
+      </PanelSection>
+      <PanelChoice
+        title="Enrolled biometrics"
+        options={{ None: null, Face: 'face', Fingerprint: 'fingerprint' } as const}
+        getValue={() => biometrics.state.enrolledType}
+        onSelect={(enrolledType) => {
+          // The app reads the enrollment when it returns from the phone's settings.
+          lifecycle.setState('background');
+          Object.assign(biometrics.state, { enrolledType });
+          lifecycle.setState('active');
+        }}
+      />
+      <PanelChoice
+        title="Biometric prompt"
+        options={{ Matches: true, Cancelled: false }}
+        getValue={() => biometrics.state.isMatch}
+        onSelect={(isMatch) => Object.assign(biometrics.state, { isMatch })}
+      />
+    </>
+  );
 }

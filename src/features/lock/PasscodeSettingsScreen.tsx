@@ -1,12 +1,63 @@
 import type { ReactNode } from 'react';
 
-import { PageTitle } from '../../components/Headers';
-import { Screen } from '../../components/Screen';
+import { Banner } from '../../components/Banner';
+import { ListCard } from '../../components/Card';
+import { IllustratedScreen } from '../../components/IllustratedScreen';
+import { ListRow, SwitchRow } from '../../components/ListRow';
+import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useBiometricMethod } from './useBiometricMethod';
 
-export function PasscodeSettingsScreen(): ReactNode {
+export function PasscodeSettingsScreen({
+  navigation,
+}: RootScreenProps<'PasscodeSettings'>): ReactNode {
+  const { isLockEnabled, isBiometricsEnabled } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const biometricMethod = useBiometricMethod();
+
+  async function toggleBiometrics(isOn: boolean): Promise<void> {
+    // A first match proves that it works, and lets iOS ask for its permission in context.
+    if (isOn && !(await biometricMethod?.authenticate())) return;
+    updateSettings({ isBiometricsEnabled: isOn });
+  }
+
   return (
-    <Screen>
-      <PageTitle title="Passcode" />
-    </Screen>
+    <IllustratedScreen
+      title="Passcode"
+      skyColor="moodTint1"
+      artwork={isLockEnabled ? 'lock-closed-outline' : 'lock-open-outline'}
+      headline="For your eyes only"
+      message="A passcode is asked for when you open Clearing, or return after a minute away. It also hides your journal in the app switcher."
+    >
+      <ListCard>
+        <SwitchRow
+          icon="keypad-outline"
+          title="Require passcode"
+          isOn={isLockEnabled}
+          onChange={(isOn) =>
+            navigation.navigate('PasscodeEntry', { purpose: isOn ? 'set' : 'turnOff' })
+          }
+        />
+        {isLockEnabled && biometricMethod && (
+          <SwitchRow
+            icon={biometricMethod.icon}
+            title={biometricMethod.label}
+            isOn={isBiometricsEnabled}
+            onChange={toggleBiometrics}
+          />
+        )}
+        {isLockEnabled && (
+          <ListRow
+            icon="key-outline"
+            title="Change passcode"
+            onPress={() => navigation.navigate('PasscodeEntry', { purpose: 'change' })}
+          />
+        )}
+      </ListCard>
+      <Banner
+        icon="information-circle-outline"
+        text="A passcode can’t be recovered. If you forget it, you have to reinstall, which erases your journal. A backup file brings it back."
+      />
+    </IllustratedScreen>
   );
 }

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '../theme/colors';
+import { Landscape } from './artwork/Landscape';
+import { NavigationHeader } from './Headers';
+import { Icon, type IconName } from './Icon';
+import { Screen } from './Screen';
+import { Text } from './Text';
+
+interface IllustratedScreenProps {
+  title: string;
+  skyColor: ColorToken;
+  /** An icon name is drawn on a circle. */
+  artwork: IconName | ReactElement;
+  headline: string;
+  message: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A pushed screen that explains one topic below a landscape. */
+export function IllustratedScreen({
+  title,
+  skyColor,
+  artwork,
+  headline,
+  message,
+  footer,
+  children,
+}: IllustratedScreenProps): ReactNode {
+  return (
+    <Screen
+      header={<NavigationHeader title={title} />}
+      skyColor={skyColor}
+      hero={
+        <View className="items-center pt-1">
+          {typeof artwork === 'string' ? (
+            <View className="h-18 w-18 items-center justify-center rounded-full bg-surface">
+              <Icon name={artwork} size={34} color="primary" />
+            </View>
+          ) : (
+            artwork
+          )}
+          <Landscape className="-mt-7" />
+        </View>
+      }
+      footer={footer}
+    >
+      <View className="my-1 gap-1.5">
+        <Text role="heading" variant="headline">
+          {headline}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}

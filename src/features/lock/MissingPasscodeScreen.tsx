@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { showErrorToast } from '../../hooks/toasts';
+import { useServices } from '../../hooks/useServices';
+import { ErrorScreen } from '../startup/ErrorScreen';
+import { useAttemptCounter } from './AttemptCounterProvider';
+import { NewPasscodePrompt } from './NewPasscodePrompt';
+import type { BiometricMethod } from './useBiometricMethod';
+import { useDeleteAllData } from './useDeleteAllData';
+
+interface MissingPasscodeScreenProps {
+  biometricMethod: BiometricMethod | null;
+  onHashFound(): void;
+  onUnlock(): void;
+}
+
+/** The lock is on but the secure store has no hash. That alone never opens the journal. */
+export function MissingPasscodeScreen({
+  biometricMethod,
+  onHashFound,
+  onUnlock,
+}: MissingPasscodeScreenProps): ReactNode {
+  const { passcodeStore } = useServices();
+  const { recordSuccess } = useAttemptCounter();
+  const deleteAllData = useDeleteAllData();
+  const [step, setStep] = useState<'choosing' | 'confirmingErase' | 'newPasscode'>('choosing');
+
+  async function retryReading(): Promise<void> {
+    const hash = await passcodeStore.readHash().catch(() => null);
+    if (hash === null) showErrorToast('Your passcode is still missing.');
+    else onHashFound();
+  }
+
+  async function recoverWithBiometrics(): Promise<void> {
+    if (!(await biometricMethod?.authenticate())) return;
+    recordSuccess();
+    setStep('newPasscode');
+  }
+
+  async function eraseJournal(): Promise<void> {
+    setStep('choosing');
+    if (await deleteAllData()) recordSuccess();
+  }
+
+  if (step === 'newPasscode') return <NewPasscodePrompt onSaved={onUnlock} />;
+  return (
+    <ErrorScreen
+      title="Your passcode is missing"
+      message="This phone can’t find it, so your journal stays locked. Nothing has been changed. Restarting your phone may help."
+      onRetry={retryReading}
+    >
+      {biometricMethod && (
+        <Button
+          label={biometricMethod.label}
+          icon={biometricMethod.icon}
+          variant="secondary"
+          onPress={recoverWithBiometrics}
+        />
+      )}
+      <Button
+        label="Start again empty"
+        variant="plain"
+        onPress={() => setStep('confirmingErase')}
+      />
+      {step === 'confirmingErase' && (
+        <ConfirmationSheet
+          title="Erase your journal?"
+          message="Every check-in on this phone will be erased for good. Only a backup file can bring them back."
+          confirmLabel="Erase and start again"
+          onConfirm={eraseJournal}
+          onCancel={() => setStep('choosing')}
+        />
+      )}
+    </ErrorScreen>
+  );
+}

@@ -1,0 +1,299 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getSettings } from '../../src/db/settings';
+import { enterText, logMood, openDetailsStep, openTab, press } from '../actions';
+import {
+  enterPasscode,
+  enterWrongPasscodes,
+  queryLockScreen,
+  renderLockedApp,
+} from '../lockActions';
+import { advanceTime, renderApp } from '../renderApp';
+
+const NOTE = 'A private thought';
+const ONE_DAY_MS = 86_400_000;
+const INCLUDING_HIDDEN = { includeHiddenElements: true };
+
+function getKey(digit: string) {
+  return screen.getByRole('button', { name: digit });
+}
+
+function expectHome() {
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+}
+
+describe('attempt limit', () => {
+  test('acceptance check 10: five wrong attempts block input for 30 s, then the passcode unlocks', async () => {
+    await renderLockedApp();
+
+    await enterWrongPasscodes(5);
+    expect(screen.getByText('Too many tries. Try again in 30 s.')).toBeOnTheScreen();
+    await enterPasscode();
+    expect(queryLockScreen()).toBeOnTheScreen();
+
+    await advanceTime(30_000);
+    await enterPasscode();
+    expectHome();
+  });
+
+  test('counts down each second and accepts input after exactly 30 s', async () => {
+    await renderLockedApp();
+    await enterWrongPasscodes(5);
+
+    await advanceTime(29_000);
+    expect(screen.getByText(/Try again in 1 s/)).toBeOnTheScreen();
+    expect(getKey('1')).toBeDisabled();
+
+    await advanceTime(1000);
+    expect(getKey('1')).toBeEnabled();
+  });
+
+  test('says how many tries remain before the lockout', async () => {
+    await renderLockedApp();
+
+    await enterWrongPasscodes(4);
+
+    expect(screen.getByText('Wrong passcode. 1 more try before a short wait.')).toBeOnTheScreen();
+  });
+
+  test('resets the count on success', async () => {
+    const { database } = await renderLockedApp();
+    await enterWrongPasscodes(4);
+
+    await enterPasscode();
+
+    expect(getSettings(database).failedAttemptCount).toBe(0);
+  });
+
+  test('keeps the count across a restart', async () => {
+    const { restartApp } = await renderLockedApp();
+    await enterWrongPasscodes(4);
+
+    await restartApp();
+    await enterWrongPasscodes(1);
+
+    expect(getKey('1')).toBeDisabled();
+  });
+
+  test('resumes the lockout after a restart', async () => {
+    const { restartApp } = await renderLockedApp();
+    await enterWrongPasscodes(5);
+    await advanceTime(10_000);
+
+    await restartApp();
+
+    expect(screen.getByText(/Try again in 20 s/)).toBeOnTheScreen();
+  });
+
+  test('does not lengthen the lockout when the clock is set back a day', async () => {
+    const { services } = await renderLockedApp();
+    await enterWrongPasscodes(5);
+    await advanceTime(10_000);
+
+    services.clock.state.offsetMs = -ONE_DAY_MS;
+    await advanceTime(19_000);
+    expect(getKey('1')).toBeDisabled();
+
+    await advanceTime(1000);
+    expect(getKey('1')).toBeEnabled();
+  });
+
+  test('ends the lockout within 30 s of a launch with the clock set back a day', async () => {
+    const { services, restartApp } = await renderLockedApp();
+    await enterWrongPasscodes(5);
+
+    services.clock.state.offsetMs = -ONE_DAY_MS;
+    await restartApp();
+    expect(getKey('1')).toBeDisabled();
+
+    await advanceTime(30_000);
+    expect(getKey('1')).toBeEnabled();
+  });
+
+  test('enforces the limit while database writes fail', async () => {
+    const { services } = await renderLockedApp();
+    services.databaseStorage.state.isWriteFailing = true;
+
+    await enterWrongPasscodes(5);
+    expect(getKey('1')).toBeDisabled();
+
+    await advanceTime(30_000);
+    await enterPasscode();
+    expectHome();
+  });
+
+  test('counts a secure store read failure as a wrong attempt', async () => {
+    const { services, database } = await renderLockedApp();
+    jest.spyOn(services.passcodeStore, 'readHash').mockRejectedValue(new Error('Keychain error'));
+
+    await enterPasscode();
+
+    expect(screen.getByText('Couldn’t check your passcode. Try again.')).toBeOnTheScreen();
+    expect(getSettings(database).failedAttemptCount).toBe(1);
+  });
+
+  test('explains during the lockout that a passcode cannot be recovered', async () => {
+    await renderLockedApp();
+    await enterWrongPasscodes(5);
+
+    await press('Forgot it?');
+
+    expect(screen.getByText(/Reinstalling Clearing removes the passcode/)).toBeOnTheScreen();
+  });
+});
+
+describe('keypad', () => {
+  test('removes the last digit', async () => {
+    await renderLockedApp();
+    await press('9');
+
+    await press('Delete digit');
+    await enterPasscode();
+
+    expectHome();
+  });
+
+  test('discards a partial entry when the app returns from the background', async () => {
+    const { leaveAndReturn } = await renderLockedApp();
+    await press('9');
+
+    await leaveAndReturn(2000);
+
+    expect(screen.getByLabelText('0 of 4 digits entered')).toBeOnTheScreen();
+  });
+});
+
+describe('locking', () => {
+  test('reads no check-in at launch until the passcode is entered', async () => {
+    const queries: string[] = [];
+    await renderLockedApp({
+      checkIns: [{ note: NOTE }],
+      prepare({ databaseStorage }, database) {
+        jest.spyOn(databaseStorage, 'openDatabase').mockResolvedValue({
+          ...database,
+          getAllSync(sql, parameters) {
+            queries.push(sql);
+            return database.getAllSync(sql, parameters);
+          },
+        });
+      },
+    });
+    expect(queries.join()).not.toContain('FROM checkIns');
+
+    await enterPasscode();
+
+    expect(queries.join()).toContain('FROM checkIns');
+  });
+
+  test.each([
+    [59_999, false],
+    [60_000, true],
+    [-1000, true],
+  ])('after %i ms in the background, locked is %s', async (durationMs, isLocked) => {
+    const { leaveAndReturn } = await renderLockedApp();
+    await enterPasscode();
+
+    await leaveAndReturn(durationMs);
+
+    expect(queryLockScreen() !== null).toBe(isLocked);
+  });
+
+  test('does not count the time that a system prompt keeps the app inactive', async () => {
+    const { services } = await renderLockedApp();
+    await enterPasscode();
+
+    await act(async () => services.lifecycle.setState('inactive'));
+    await advanceTime(61_000);
+    await act(async () => services.lifecycle.setState('active'));
+
+    expectHome();
+  });
+
+  test('never locks while the passcode is off, even if an old hash survived a reinstall', async () => {
+    const { leaveAndReturn } = await renderApp({
+      prepare: ({ passcodeStore }) => passcodeStore.writeHash('v1:salt:digest'),
+    });
+
+    await leaveAndReturn(ONE_DAY_MS);
+
+    expectHome();
+  });
+
+  test('opens Home after unlocking from another tab', async () => {
+    const { leaveAndReturn } = await renderLockedApp();
+    await enterPasscode();
+    await openTab('Settings');
+
+    await leaveAndReturn(60_000);
+    await enterPasscode();
+
+    expectHome();
+  });
+
+  test('unmounts the check-in flow and restores its draft after unlocking', async () => {
+    const { leaveAndReturn } = await renderLockedApp();
+    await enterPasscode();
+    await openDetailsStep();
+    await enterText('Note', NOTE);
+
+    await leaveAndReturn(60_000);
+    expect(screen.queryByDisplayValue(NOTE, INCLUDING_HIDDEN)).toBeNull();
+
+    await enterPasscode();
+    expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
+
+  test('closes an open sheet and its picker', async () => {
+    const { leaveAndReturn } = await renderLockedApp();
+    await enterPasscode();
+    await press('Okay');
+    await press(/^Change time/);
+    await press(/^Date, /);
+
+    await leaveAndReturn(60_000);
+
+    expect(queryLockScreen()).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Date, |Picker value/, INCLUDING_HIDDEN)).toBeNull();
+  });
+
+  test('dismisses the toast, so that its Undo cannot be reached', async () => {
+    const { leaveAndReturn } = await renderLockedApp();
+    await enterPasscode();
+    await logMood('Good');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+    await leaveAndReturn(60_000);
+
+    expect(screen.queryByText('Undo', INCLUDING_HIDDEN)).toBeNull();
+  });
+});
+
+describe('app switcher', () => {
+  test.each(['inactive', 'background'] as const)('covers the journal while %s', async (state) => {
+    const { services } = await renderLockedApp();
+    await enterPasscode();
+
+    await act(async () => services.lifecycle.setState(state));
+
+    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+  });
+
+  test('enables the system’s protection before unlocking', async () => {
+    const { services } = await renderLockedApp();
+
+    expect(services.screenPrivacy.state.isProtectionEnabled).toBe(true);
+  });
+
+  test('reports that the system’s protection failed, and still unlocks', async () => {
+    await renderLockedApp({
+      prepare({ screenPrivacy }) {
+        jest.spyOn(screenPrivacy, 'setProtectionEnabled').mockRejectedValue(new Error('No window'));
+      },
+    });
+    expect(screen.getByText(/may show Clearing in the app switcher/)).toBeOnTheScreen();
+
+    await enterPasscode();
+
+    expectHome();
+  });
+});

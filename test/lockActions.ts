@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { enableTestPasscode, TEST_PASSCODE } from '../dev/testPasscode';
+import { press } from './actions';
+import { advanceTime, renderApp } from './renderApp';
+
+export const WRONG_PASSCODE = '0000';
+
+/** Taps the digits of `passcode` and waits for the result. */
+export async function enterPasscode(passcode = TEST_PASSCODE) {
+  for (const digit of passcode) await press(digit);
+  // Web Crypto hashes on another thread, which the fake timers do not control.
+  while (screen.queryByLabelText('4 of 4 digits entered')) await advanceTime();
+  await advanceTime();
+}
+
+export async function enterWrongPasscodes(attemptCount: number) {
+  for (let index = 0; index < attemptCount; index += 1) await enterPasscode(WRONG_PASSCODE);
+}
+
+/** Like renderApp, with the lock on and TEST_PASSCODE as the passcode. */
+export function renderLockedApp(options: Parameters<typeof renderApp>[0] = {}) {
+  return renderApp({
+    ...options,
+    async prepare(services, database) {
+      await enableTestPasscode(services, database);
+      await options.prepare?.(services, database);
+    },
+  });
+}
+
+export function queryLockScreen() {
+  return screen.queryByRole('heading', { name: 'Enter your passcode' });
+}
