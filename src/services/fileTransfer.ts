@@ -1,20 +1,24 @@
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  chunks: Iterable<string>;
+  /** Consumed in one synchronous pass, so no database write can fall between two chunks. */
+  chunks: Iterable<Uint8Array<ArrayBuffer>>;
 }
 
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export interface FileTransfer {
   /** Writes `file` to the cache and opens the share sheet. A failure leaves no file. */
   shareFile(file: OutgoingFile): Promise<void>;
-  /** Resolves to null if the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /**
+   * Opens the file picker and resolves to the result of `readFile`, or to null if the user
+   * cancels. The cached copy is deleted as soon as `readFile` settles.
+   */
+  pickFile<Result>(readFile: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
   /** Deletes the cached files that no receiving app can still be reading. */
   deleteExpiredFiles(): void;
   /** Deletes every cached export, backup and picked copy. */

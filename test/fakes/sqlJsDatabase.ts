@@ -2,6 +2,17 @@ import type { BindParams, Database as SqlJsConnection } from 'sql.js';
 
 import type { Database, SqlParameters } from '../../src/services/database';
 
+export function runInTransaction(connection: { exec(sql: string): void }, work: () => void): void {
+  connection.exec('BEGIN');
+  try {
+    work();
+    connection.exec('COMMIT');
+  } catch (error) {
+    connection.exec('ROLLBACK');
+    throw error;
+  }
+}
+
 /** Gives a sql.js connection, which is real SQLite, the interface of expo-sqlite. */
 export function wrapSqlJsConnection(connection: SqlJsConnection): Database {
   return {
@@ -28,15 +39,6 @@ export function wrapSqlJsConnection(connection: SqlJsConnection): Database {
         statement.free();
       }
     },
-    withTransactionSync(work) {
-      connection.exec('BEGIN');
-      try {
-        work();
-        connection.exec('COMMIT');
-      } catch (error) {
-        connection.exec('ROLLBACK');
-        throw error;
-      }
-    },
+    withTransactionSync: (work) => runInTransaction(connection, work),
   };
 }

@@ -1,12 +1,105 @@
 import type { ReactNode } from 'react';
 
-import { PageTitle } from '../../components/Headers';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { NavigationHeader } from '../../components/Headers';
+import { ListRow } from '../../components/ListRow';
+import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
+import { countStoredRecords } from '../../db/backupRecords';
+import { updateSettings } from '../../db/settings';
+import { hasRecords, MAX_BACKUP_SIZE_MB } from '../../domain/backup';
+import { showErrorToast } from '../../hooks/toasts';
+import { useAnalytics } from '../../hooks/useAnalytics';
+import { useBusyState } from '../../hooks/useBusyState';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import type { RootScreenProps } from '../../navigation/routes';
+import { getCurrentTime } from '../../services/clock';
+import { BackupTooLargeError, createBackupFile } from './backupFile';
+import { useFormatInstant } from './useFormatInstant';
 
-export function BackupScreen(): ReactNode {
+function getFailureMessage(error: unknown): string {
+  return error instanceof BackupTooLargeError
+    ? `Your journal is over the ${MAX_BACKUP_SIZE_MB} MB that a backup can hold. Export can still save your check-ins.`
+    : 'Couldn’t back up. Check that your phone has free space, then try again.';
+}
+
+function BackupButton({ isEmpty }: { isEmpty: boolean }): ReactNode {
+  const { clock, fileTransfer } = useServices();
+  const database = useDatabase();
+  const writeDatabase = useDatabaseWrite();
+  const analytics = useAnalytics();
+  const { isBusy, runWhileBusy } = useBusyState();
+
+  async function shareBackup(): Promise<void> {
+    const now = getCurrentTime(clock);
+    try {
+      await fileTransfer.shareFile(createBackupFile(database, now));
+    } catch (error) {
+      showErrorToast(getFailureMessage(error));
+      return;
+    }
+    analytics.track('backup_created');
+    writeDatabase(
+      () => updateSettings(database, { lastBackupAt: now.createdAt }),
+      'The backup file was made, but its date couldn’t be saved.',
+    );
+  }
+
+  if (isEmpty) return <Button label="Nothing to back up" isDisabled onPress={shareBackup} />;
   return (
-    <Screen>
-      <PageTitle title="Back up" />
+    <Button
+      label={isBusy ? 'Backing up…' : 'Back up'}
+      icon="share-outline"
+      isBusy={isBusy}
+      onPress={() => runWhileBusy(shareBackup)}
+    />
+  );
+}
+
+export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
+  const { formatCount } = useLocale();
+  const formatInstant = useFormatInstant();
+  const { lastBackupAt } = useSettings();
+  const counts = useDatabaseQuery(countStoredRecords);
+  return (
+    <Screen
+      header={<NavigationHeader title="Back up and restore" />}
+      footer={<BackupButton isEmpty={!hasRecords(counts)} />}
+    >
+      <PageIntro
+        title="Keep a copy of your journal"
+        message="It lives only on this phone. A backup file brings it back on a new one, or after a forgotten passcode."
+      />
+      <ListCard>
+        <ListRow
+          icon="time-outline"
+          title={lastBackupAt ? 'Last backup file made' : 'No backup file made yet'}
+          subtitle={lastBackupAt ? formatInstant(lastBackupAt) : 'It only takes a moment.'}
+        />
+        <ListRow
+          icon="archive-outline"
+          title={formatCount(counts.checkIns, 'check-in')}
+          subtitle="With your triggers, checklist, reminders and resources."
+        />
+      </ListCard>
+      <Banner
+        icon="lock-open-outline"
+        text="Anyone with the file can read it, even without your passcode. Keep it somewhere private, off this phone."
+      />
+      <ListCard>
+        <ListRow
+          icon="download-outline"
+          title="Restore from a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </ListCard>
     </Screen>
   );
 }

@@ -1,12 +1,44 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { PageTitle } from '../../components/Headers';
-import { Screen } from '../../components/Screen';
+import type { RecordCounts } from '../../domain/backup';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useSettings } from '../../hooks/useSettings';
+import { RestoreFileStep, type PickedBackup } from './RestoreFileStep';
+import { RestorePreviewStep } from './RestorePreviewStep';
+import { RestoreResultStep } from './RestoreResultStep';
 
-export function RestoreScreen(): ReactNode {
-  return (
-    <Screen>
-      <PageTitle title="Restore" />
-    </Screen>
-  );
+type RestoreStep =
+  | { name: 'file' }
+  | { name: 'preview'; pickedBackup: PickedBackup }
+  | { name: 'result'; addedCounts: RecordCounts };
+
+export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): ReactNode {
+  const { isOnboardingDone } = useSettings();
+  const [step, setStep] = useState<RestoreStep>({ name: 'file' });
+
+  function leaveScreen(): void {
+    if (isOnboardingDone) navigation.popTo('Tabs');
+    // A backup holds no permissions or passcode, so the setup steps still apply.
+    else navigation.replace('HealthRequest');
+  }
+
+  const exitAction = { label: isOnboardingDone ? 'Done' : 'Continue setup', onPress: leaveScreen };
+
+  switch (step.name) {
+    case 'file':
+      return (
+        <RestoreFileStep onPick={(pickedBackup) => setStep({ name: 'preview', pickedBackup })} />
+      );
+    case 'preview':
+      return (
+        <RestorePreviewStep
+          {...step.pickedBackup}
+          exitAction={exitAction}
+          onRestore={(addedCounts) => setStep({ name: 'result', addedCounts })}
+          onChooseAnother={() => setStep({ name: 'file' })}
+        />
+      );
+    case 'result':
+      return <RestoreResultStep addedCounts={step.addedCounts} exitAction={exitAction} />;
+  }
 }

@@ -1,0 +1,72 @@
+import type { Database, SqlParameters, SqlValue } from '../services/database';
+
+// On the phone, each statement, row and value crosses from JavaScript to native code separately.
+// These functions move a page of rows as one JSON string instead.
+
+const PAGE_SIZE = 1000;
+
+function* splitIntoPages<Item>(items: readonly Item[]): Generator<Item[]> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += PAGE_SIZE) {
+    yield items.slice(startIndex, startIndex + PAGE_SIZE);
+  }
+}
+
+/** Runs `sql`, which must select exactly one row and one column, and returns that value. */
+export function selectValue<Value>(
+  database: Database,
+  sql: string,
+  parameters: SqlParameters = [],
+): Value {
+  const [row] = database.getAllSync<Record<string, Value>>(sql, parameters);
+  if (!row) throw new Error(`The query returned no row: ${sql}`);
+  return Object.values(row)[0]!;
+}
+
+/** Returns `expression` for each row of `source`, which is a table name or a subquery. */
+export function selectColumn<Value>(
+  database: Database,
+  expression: string,
+  source: string,
+  parameters: SqlParameters = [],
+): Value[] {
+  const sql = `SELECT json_group_array(${expression}) FROM ${source}`;
+  return JSON.parse(selectValue(database, sql, parameters));
+}
+
+/**
+ * Yields the rows of `table` that have `rowIds`, in that order, a page at a time. A page is the
+ * `jsonExpression` of each row, joined with a comma and a line feed.
+ */
+export function* selectJsonPages(
+  database: Database,
+  table: string,
+  jsonExpression: string,
+  rowIds: number[],
+): Generator<string> {
+  // CROSS JOIN makes the page the outer loop, which preserves its order.
+  const sql = `SELECT group_concat(${jsonExpression}, ',' || char(10)) AS json
+    FROM (SELECT value AS pageRowId FROM json_each(?))
+    CROSS JOIN ${table} ON ${table}.rowId = pageRowId`;
+  for (const page of splitIntoPages(rowIds)) {
+    yield selectValue<string>(database, sql, [JSON.stringify(page)]);
+  }
+}
+
+/** Inserts `toRow` of each of `records`. Every row must have the same columns in the same order. */
+export function insertRows<Item>(
+  database: Database,
+  table: string,
+  records: readonly Item[],
+  toRow: (record: Item, index: number) => Record<string, SqlValue>,
+): void {
+  let recordIndex = 0;
+  for (const page of splitIntoPages(records)) {
+    const rows = page.map((record) => toRow(record, recordIndex++));
+    const columns = Object.keys(rows[0]!);
+    database.runSync(
+      `INSERT INTO ${table} (${columns.join()})
+       SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
+      [JSON.stringify(rows.map((row) => Object.values(row)))],
+    );
+  }
+}

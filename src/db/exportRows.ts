@@ -1,0 +1,56 @@
+import type { DateRange, LocalDate } from '../domain/calendar';
+import type { Database } from '../services/database';
+import { selectColumn, selectJsonPages, selectValue } from './bulk';
+
+export type ExportRow = [
+  createdAt: string,
+  timeZoneOffsetMinutes: number,
+  mood: number,
+  triggerNames: string[],
+  energy: number | null,
+  sleepHours: number | null,
+  steps: number | null,
+  placeName: string | null,
+  latitude: number | null,
+  longitude: number | null,
+  note: string,
+];
+
+const EXPORT_ROW_JSON = `json_array(createdAt, timeZoneOffsetMinutes, mood,
+  (SELECT json_group_array(name) FROM checkInTriggers JOIN triggers ON triggers.rowId = triggerRowId
+   WHERE checkInRowId = checkIns.rowId),
+  energy, sleepHours, steps, placeName, latitude, longitude, note)`;
+
+const CHECK_INS_IN_RANGE = 'checkIns WHERE localDate BETWEEN ? AND ?';
+
+/** Returns the range from the first check-in to the last, or null if there is none. */
+export function getJournalRange(database: Database): DateRange | null {
+  const startDate = selectValue<LocalDate | null>(database, 'SELECT min(localDate) FROM checkIns');
+  if (startDate === null) return null;
+  return { startDate, endDate: selectValue(database, 'SELECT max(localDate) FROM checkIns') };
+}
+
+/** `dayCount` is the number of days in `range` that have a check-in. */
+export function countExportRows(
+  database: Database,
+  { startDate, endDate }: DateRange,
+): { checkInCount: number; dayCount: number } {
+  return database.getAllSync<{ checkInCount: number; dayCount: number }>(
+    `SELECT count(*) AS checkInCount, count(DISTINCT localDate) AS dayCount
+     FROM ${CHECK_INS_IN_RANGE}`,
+    [startDate, endDate],
+  )[0]!;
+}
+
+/** Yields the check-ins of `range` a page at a time, oldest first. */
+export function* selectExportPages(database: Database, range: DateRange): Generator<ExportRow[]> {
+  const rowIds = selectColumn<number>(
+    database,
+    'rowId',
+    `(SELECT rowId FROM ${CHECK_INS_IN_RANGE} ORDER BY localDate, createdAt, rowId)`,
+    [range.startDate, range.endDate],
+  );
+  for (const json of selectJsonPages(database, 'checkIns', EXPORT_ROW_JSON, rowIds)) {
+    yield JSON.parse(`[${json}]`);
+  }
+}
