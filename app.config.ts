@@ -14,6 +14,7 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // Firebase Messaging, a dependency of expo-notifications.
+  'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.WAKE_LOCK',
   'com.google.android.c2dm.permission.RECEIVE',
   // Install Referrer, a dependency of expo-application.
@@ -67,6 +68,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one must precede expo-notifications.
     './plugins/withoutPushEntitlement',
+    ['./plugins/withAccentColor', { light: light.primary, dark: dark.primary }],
     '@bacons/apple-targets',
     [
       '@kingstinct/react-native-healthkit',

@@ -16,12 +16,11 @@ interface Icon {
 
 const CIRCLE_CSS = 'svg { clip-path: circle(50%); }';
 
-/** Android reads only the alpha channel of these icons, so opacity separates the shapes. */
+/** Android reads only the alpha channel of these icons, so only shapes that do not touch remain. */
 const SILHOUETTE_CSS = `
-  .sky, .halo, .hill-far { display: none; }
-  .sun, .hill-near, .tree { fill: white; }
-  .tree { stroke: white; }
-  .sun { transform: translateY(-6px); }`;
+  .sky, .halo, .hill-far, .hill-near { display: none; }
+  .tree { fill: white; stroke: white; }
+  .sun { fill: white; transform: translateY(-14px); }`;
 
 /** A launcher shows the central 72 of 108 dp and uses the remainder for motion effects. */
 const ADAPTIVE_CSS = 'svg { scale: calc(76 / 108); overflow: visible; }';
@@ -36,10 +35,10 @@ const NIGHT_CSS = `
 const ICONS: Icon[] = [
   { name: 'app', sizePx: 1024, css: '' },
   { name: 'adaptive-foreground', sizePx: 432, css: ADAPTIVE_CSS },
-  { name: 'adaptive-monochrome', sizePx: 432, css: ADAPTIVE_CSS + SILHOUETTE_CSS },
+  { name: 'adaptive-monochrome', sizePx: 432, css: `svg { scale: 0.5; } ${SILHOUETTE_CSS}` },
   { name: 'splash-light', sizePx: 640, css: CIRCLE_CSS },
   { name: 'splash-dark', sizePx: 640, css: CIRCLE_CSS + NIGHT_CSS },
-  { name: 'notification', sizePx: 96, css: CIRCLE_CSS + SILHOUETTE_CSS },
+  { name: 'notification', sizePx: 96, css: SILHOUETTE_CSS },
 ];
 
 async function renderIcons(): Promise<void> {

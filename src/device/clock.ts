@@ -1,0 +1,11 @@
+import { getCalendars } from 'expo-localization';
+
+import type { Clock } from '../services/clock';
+
+export function createClock(): Clock {
+  return {
+    getNow: () => new Date(),
+    // Hermes keeps the time zone that it read at launch, so the system is asked each time.
+    getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  };
+}
