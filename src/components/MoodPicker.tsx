@@ -51,6 +51,7 @@ export function MoodPicker({ label, selectedMood, onSelect }: MoodPickerProps): 
             <Text
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'text' : 'textSecondary'}
+              className="px-1"
             >
               {MOOD_LABELS[mood]}
             </Text>

@@ -42,7 +42,7 @@ function SleepStepper({ sleepHours, onChange }: SleepStepperProps): ReactNode {
           isDisabled={sleepHours === 0}
           onPress={() => onChange(sleepHours - SLEEP_STEP_HOURS)}
         />
-        <Text aria-live="polite" variant="bodyStrong" className="min-w-15 text-center">
+        <Text aria-live="polite" variant="bodyStrong" className="min-w-15 px-1.5 text-center">
           {`${formatNumber(sleepHours)} h`}
         </Text>
         <IconButton
