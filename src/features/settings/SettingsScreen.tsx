@@ -3,9 +3,87 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { PageTitle, SectionHeader } from '../../components/Headers';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, SwitchRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { listTriggers } from '../../db/triggers';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useLocale } from '../../hooks/useLocale';
+import { usePermissionStatus } from '../../hooks/usePermissionStatus';
+import { useServices } from '../../hooks/useServices';
+import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { ReminderSection } from '../reminders/ReminderSection';
+import { PERMISSION_LABELS } from './permissionLabels';
+
+function PrivacyCard(): ReactNode {
+  const navigation = useNavigation();
+  const { health, location } = useServices();
+  const { isLockEnabled, isLocationEnabled, isAnalyticsEnabled } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const healthStatus = usePermissionStatus(health);
+  const locationStatus = usePermissionStatus(location);
+
+  function describeLocation(): string | undefined {
+    if (locationStatus === 'granted') return isLocationEnabled ? 'On' : 'Off';
+    return locationStatus ? PERMISSION_LABELS[locationStatus] : undefined;
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="lock-closed-outline"
+        title="Passcode"
+        value={isLockEnabled ? 'On' : 'Off'}
+        onPress={() => navigation.navigate('PasscodeSettings')}
+      />
+      <ListRow
+        icon="footsteps-outline"
+        title="Health"
+        value={healthStatus ? PERMISSION_LABELS[healthStatus] : undefined}
+        onPress={() => navigation.navigate('HealthSettings')}
+      />
+      <ListRow
+        icon="location-outline"
+        title="Location"
+        value={describeLocation()}
+        onPress={() => navigation.navigate('LocationSettings')}
+      />
+      <SwitchRow
+        icon="pulse-outline"
+        title="Anonymous usage counts"
+        isOn={isAnalyticsEnabled}
+        onChange={(isOn) => updateSettings({ isAnalyticsEnabled: isOn })}
+      />
+    </ListCard>
+  );
+}
+
+function DataCard(): ReactNode {
+  const navigation = useNavigation();
+  const { formatNumber } = useLocale();
+  const activeTriggers = useDatabaseQuery(listTriggers).filter(({ isArchived }) => !isArchived);
+  return (
+    <ListCard>
+      <ListRow icon="share-outline" title="Export" onPress={() => navigation.navigate('Export')} />
+      <ListRow
+        icon="pricetags-outline"
+        title="Manage triggers"
+        value={formatNumber(activeTriggers.length)}
+        onPress={() => navigation.navigate('ManageTriggers')}
+      />
+      <ListRow
+        icon="archive-outline"
+        title="Back up and restore"
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <ListRow
+        icon="trash-outline"
+        title="Delete all data"
+        tone="danger"
+        onPress={() => navigation.navigate('DeleteAllData')}
+      />
+    </ListCard>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -13,22 +91,16 @@ export function SettingsScreen(): ReactNode {
     <Screen isTab>
       <PageTitle title="Settings" />
       <ReminderSection />
+      <SectionHeader title="Privacy" />
+      <PrivacyCard />
       <SectionHeader title="Your data" />
+      <DataCard />
+      <SectionHeader title="Clearing" />
       <ListCard>
         <ListRow
-          icon="share-outline"
-          title="Export"
-          onPress={() => navigation.navigate('Export')}
-        />
-        <ListRow
-          icon="pricetags-outline"
-          title="Manage triggers"
-          onPress={() => navigation.navigate('ManageTriggers')}
-        />
-        <ListRow
-          icon="archive-outline"
-          title="Back up and restore"
-          onPress={() => navigation.navigate('Backup')}
+          icon="information-circle-outline"
+          title="About and privacy policy"
+          onPress={() => navigation.navigate('About')}
         />
       </ListCard>
     </Screen>

@@ -1,0 +1,152 @@
+import { screen } from '@testing-library/react-native';
+
+import { getSettings, updateSettings } from '../../src/db/settings';
+import { logMood, openTab, press } from '../actions';
+import { listAllCheckIns } from '../database';
+import { enterPasscode, enterWrongPasscodes, renderLockedApp } from '../lockActions';
+import { advanceTime, renderApp } from '../renderApp';
+
+const NOTE = 'A private thought';
+const checkIns = [{ note: NOTE }];
+
+async function openConfirmation() {
+  await openTab('Settings');
+  await press('Delete all data');
+  await press('Delete all data');
+}
+
+async function confirmDeletion() {
+  await openConfirmation();
+  await press('Delete everything');
+}
+
+test('returns to onboarding and leaves no trace in the database file', async () => {
+  const { services } = await renderApp({
+    checkIns,
+    prepare: (_, database) => database.execSync('PRAGMA secure_delete = OFF'),
+  });
+
+  await confirmDeletion();
+
+  expect(screen.getByText('Welcome to Clearing')).toBeOnTheScreen();
+  expect(screen.getByText('All data deleted')).toBeOnTheScreen();
+  expect(Buffer.from(services.databaseStorage.exportFile()).includes(NOTE)).toBe(false);
+});
+
+test('deletes nothing when the confirmation is cancelled', async () => {
+  const { database } = await renderApp({ checkIns });
+  await openConfirmation();
+
+  await press('Cancel');
+
+  expect(listAllCheckIns(database)).toHaveLength(1);
+});
+
+test('deletes nothing after a wrong passcode', async () => {
+  const { database } = await renderLockedApp({ checkIns });
+  await enterPasscode();
+  await confirmDeletion();
+
+  await enterWrongPasscodes(1);
+
+  expect(listAllCheckIns(database)).toHaveLength(1);
+});
+
+test('clears the passcode, so the next launch opens on onboarding', async () => {
+  const { services, restartApp } = await renderLockedApp({ checkIns });
+  await enterPasscode();
+  await confirmDeletion();
+
+  await enterPasscode();
+  await restartApp();
+
+  expect(services.passcodeStore.state.hash).toBeNull();
+  expect(screen.getByText('Welcome to Clearing')).toBeOnTheScreen();
+});
+
+test('cancels the scheduled notifications', async () => {
+  const { services } = await renderApp({
+    prepare: ({ notifier }) => void (notifier.state.permissionStatus = 'granted'),
+  });
+  await openTab('Settings');
+  await press('Add reminder');
+  await press('Save');
+  expect(services.notifier.state.scheduledReminders).toHaveLength(1);
+
+  await confirmDeletion();
+
+  expect(services.notifier.state.scheduledReminders).toEqual([]);
+});
+
+test('deletes the cached files', async () => {
+  const { services } = await renderApp();
+  const deleteAllFiles = jest.spyOn(services.fileTransfer, 'deleteAllFiles');
+
+  await confirmDeletion();
+
+  expect(deleteAllFiles).toHaveBeenCalledTimes(1);
+});
+
+test('sends later events under a new install id', async () => {
+  const { services, database } = await renderApp();
+  const previousInstallId = getSettings(database).installId;
+  await confirmDeletion();
+
+  await press('Skip setup');
+
+  expect(services.analyticsTransport.events.at(-1)).toMatchObject({
+    name: 'onboarding_completed',
+    installId: expect.not.stringContaining(previousInstallId),
+  });
+});
+
+test('keeps an analytics opt-out in force', async () => {
+  const { services } = await renderApp({
+    prepare: (_, database) => updateSettings(database, { isAnalyticsEnabled: false }),
+  });
+  await confirmDeletion();
+
+  await press('Skip setup');
+  await logMood('Good');
+
+  expect(services.analyticsTransport.events).toEqual([]);
+});
+
+test('a location that arrives afterwards does not bring a check-in back', async () => {
+  const { database } = await renderApp({
+    prepare: ({ location }) =>
+      void Object.assign(location.state, { permissionStatus: 'granted', delayMs: 9000 }),
+  });
+  await logMood('Good');
+  await confirmDeletion();
+
+  await advanceTime(9000);
+
+  expect(listAllCheckIns(database)).toEqual([]);
+});
+
+test('changes nothing, passcode included, when the database write fails', async () => {
+  const { services, database } = await renderLockedApp({ checkIns });
+  await enterPasscode();
+  await confirmDeletion();
+  services.databaseStorage.state.isWriteFailing = true;
+
+  await enterPasscode();
+
+  expect(screen.getByText(/Couldn’t delete your data/)).toBeOnTheScreen();
+  expect(listAllCheckIns(database)).toHaveLength(1);
+  expect(services.passcodeStore.state.hash).not.toBeNull();
+});
+
+test('runs every cleanup step and names those that fail', async () => {
+  const { services, database } = await renderApp({ checkIns });
+  jest.spyOn(services.fileTransfer, 'deleteAllFiles').mockImplementation(() => {
+    throw new Error('File is busy');
+  });
+  jest.spyOn(services.notifier, 'cancelAll').mockRejectedValue(new Error('No service'));
+
+  await confirmDeletion();
+
+  expect(screen.getByText(/clear temporary copies of exports or reminders/)).toBeOnTheScreen();
+  expect(listAllCheckIns(database)).toEqual([]);
+});
