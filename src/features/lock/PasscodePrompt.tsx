@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppIcon } from '../../components/artwork/AppIcon';
 import { Landscape } from '../../components/artwork/Landscape';
@@ -8,6 +7,7 @@ import { useEdgePadding } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { PASSCODE_LENGTH } from '../../domain/lock';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useServices } from '../../hooks/useServices';
 import { Keypad, type IconKeyAction } from './Keypad';
 import { PasscodeDots } from './PasscodeDots';
@@ -39,7 +39,7 @@ export function PasscodePrompt({
 }: PasscodePromptProps): ReactNode {
   const { haptics } = useServices();
   const padding = useEdgePadding();
-  const isCompact = useSafeAreaFrame().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isCompact = useScreenSize().height < MIN_FULL_LAYOUT_HEIGHT;
   const [digits, setDigits] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isSubmitting = digits.length === PASSCODE_LENGTH;
