@@ -1,6 +1,6 @@
 import { createRecordCounts, type CollectionName, type RecordCounts } from '../domain/backup';
 import type { Database } from '../services/database';
-import { selectColumn, selectJsonPages, selectValue } from './bulk';
+import { getTriggerListSql, selectColumn, selectJsonPages, selectValue } from './bulk';
 
 /** Returns the json_object() arguments that copy each of `columns` under its own name. */
 function listMembers(...columns: string[]): string {
@@ -9,9 +9,7 @@ function listMembers(...columns: string[]): string {
 
 const RECORD_MEMBERS: Record<CollectionName, string> = {
   checkIns: `${listMembers('id', 'createdAt', 'updatedAt', 'timeZoneOffsetMinutes', 'mood')},
-    'triggerIds', (SELECT json_group_array(triggers.id)
-      FROM checkInTriggers JOIN triggers ON triggers.rowId = triggerRowId
-      WHERE checkInRowId = checkIns.rowId),
+    'triggerIds', ${getTriggerListSql('id')},
     ${listMembers('note', 'energy', 'sleepHours', 'steps')},
     ${listMembers('latitude', 'longitude', 'placeName', 'source')}`,
   triggers: `${listMembers('id', 'name', 'createdAt')},

@@ -11,6 +11,14 @@ function* splitIntoPages<Item>(items: readonly Item[]): Generator<Item[]> {
   }
 }
 
+/** Returns the SQL for a JSON array of `column` of each trigger of the current checkIns row. */
+export function getTriggerListSql(column: 'id' | 'name'): string {
+  // Without json(), some SQLite versions embed a subquery's JSON as a string.
+  return `json((SELECT json_group_array(triggers.${column})
+    FROM checkInTriggers JOIN triggers ON triggers.rowId = triggerRowId
+    WHERE checkInRowId = checkIns.rowId))`;
+}
+
 /** Runs `sql`, which must select exactly one row and one column, and returns that value. */
 export function selectValue<Value>(
   database: Database,

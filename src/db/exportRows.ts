@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '../domain/calendar';
 import type { Database } from '../services/database';
-import { selectColumn, selectJsonPages, selectValue } from './bulk';
+import { getTriggerListSql, selectColumn, selectJsonPages, selectValue } from './bulk';
 
 export type ExportRow = [
   createdAt: string,
@@ -17,8 +17,7 @@ export type ExportRow = [
 ];
 
 const EXPORT_ROW_JSON = `json_array(createdAt, timeZoneOffsetMinutes, mood,
-  (SELECT json_group_array(name) FROM checkInTriggers JOIN triggers ON triggers.rowId = triggerRowId
-   WHERE checkInRowId = checkIns.rowId),
+  ${getTriggerListSql('name')},
   energy, sleepHours, steps, placeName, latitude, longitude, note)`;
 
 const CHECK_INS_IN_RANGE = 'checkIns WHERE localDate BETWEEN ? AND ?';
