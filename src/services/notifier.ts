@@ -2,8 +2,12 @@ import type { Reminder, ReminderKind } from '../domain/reminder';
 import type { PermissionGuarded } from './permission';
 
 export interface Notifier extends PermissionGuarded {
-  /** Resolves to the ids of the scheduled notifications: none without permission. */
+  /**
+   * Schedules the notifications of `reminder` in the current time zone, replacing pending ones
+   * with the same ids. Resolves to their ids: none without permission.
+   */
   schedule(reminder: Reminder): Promise<string[]>;
+  listPendingIds(): Promise<string[]>;
   cancel(notificationIds: string[]): Promise<void>;
   /** Cancels every pending notification and dismisses the delivered ones. */
   cancelAll(): Promise<void>;

@@ -1,12 +1,106 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { PageTitle } from '../../components/Headers';
-import { Screen } from '../../components/Screen';
+import { ListCard } from '../../components/Card';
+import { DateTimeRow } from '../../components/DateTimeRow';
+import { EditorScreen } from '../../components/EditorScreen';
+import { FieldError } from '../../components/TextField';
+import { deleteReminder, listReminders, upsertReminder } from '../../db/reminders';
+import { ALL_WEEKDAYS, getNotificationLimitError, type ReminderInput } from '../../domain/reminder';
+import { useAnalytics } from '../../hooks/useAnalytics';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../navigation/routes';
+import { PermissionBanner } from './NotificationBanners';
+import { NotificationPreview } from './NotificationPreview';
+import { useNotificationState } from './ReminderProvider';
+import { WeekdayField } from './WeekdayField';
 
-export function ReminderEditorScreen(): ReactNode {
+const DEFAULT_TIME = '20:00';
+
+function createReminder(id: string): ReminderInput {
+  return {
+    id,
+    kind: 'checkin',
+    taskId: null,
+    time: DEFAULT_TIME,
+    weekdays: ALL_WEEKDAYS,
+    isEnabled: false,
+  };
+}
+
+export function ReminderEditorScreen({ route }: RootScreenProps<'ReminderEditor'>): ReactNode {
+  const { reminderId } = route.params;
+  const isNew = reminderId === undefined;
+  const { crypto } = useServices();
+  const analytics = useAnalytics();
+  const database = useDatabase();
+  const writeDatabase = useDatabaseWrite();
+  const { requestPermission } = useNotificationState();
+  const [original] = useState(
+    () =>
+      listReminders(database).find(({ id }) => id === reminderId) ??
+      createReminder(crypto.createUuid()),
+  );
+  const [reminder, setReminder] = useState(original);
+  const [limitError, setLimitError] = useState<string | null>(null);
+
+  function changeReminder(changes: Partial<ReminderInput>): void {
+    setReminder({ ...reminder, ...changes });
+    setLimitError(null);
+  }
+
+  function storeReminder(isEnabled: boolean): boolean {
+    const savedReminder = { ...reminder, isEnabled };
+    const error = getNotificationLimitError(listReminders(database), savedReminder);
+    setLimitError(error);
+    return error === null && writeDatabase(() => upsertReminder(database, savedReminder));
+  }
+
+  async function saveReminder(): Promise<boolean> {
+    if (reminder.weekdays.length === 0) return false;
+    if (!isNew) return storeReminder(original.isEnabled);
+    const status = await requestPermission();
+    if (status === null || !storeReminder(status === 'granted')) return false;
+    analytics.track('reminder_added');
+    return true;
+  }
+
+  const deletion = {
+    label: 'Delete reminder',
+    question: 'Delete this reminder?',
+    message: 'Its notifications will stop.',
+    onDelete: () =>
+      writeDatabase(
+        () => deleteReminder(database, original.id),
+        'Couldn’t delete the reminder. Please try again.',
+      ),
+  };
+
   return (
-    <Screen>
-      <PageTitle title="Reminder" />
-    </Screen>
+    <EditorScreen
+      title={isNew ? 'New reminder' : 'Edit reminder'}
+      hasUnsavedInput={
+        reminder.time !== original.time || reminder.weekdays.join() !== original.weekdays.join()
+      }
+      onSave={saveReminder}
+      deletion={isNew ? undefined : deletion}
+    >
+      <PermissionBanner hasReminder={!isNew} />
+      <ListCard>
+        <DateTimeRow
+          title="Time"
+          mode="time"
+          value={reminder.time}
+          onChange={(time) => changeReminder({ time })}
+        />
+      </ListCard>
+      <WeekdayField
+        weekdays={reminder.weekdays}
+        onChange={(weekdays) => changeReminder({ weekdays })}
+      />
+      {limitError && <FieldError message={limitError} />}
+      <NotificationPreview kind="checkin" />
+    </EditorScreen>
   );
 }

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { ListCard } from '../../components/Card';
+import { SectionHeader } from '../../components/Headers';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { NOTIFICATION_TEXTS, type ReminderKind } from '../../domain/reminder';
+
+export function NotificationPreview({ kind }: { kind: ReminderKind }): ReactNode {
+  const { title, body } = NOTIFICATION_TEXTS[kind];
+  return (
+    <>
+      <SectionHeader title="What your phone will show" />
+      <ListCard>
+        <ListRow icon="notifications-outline" title={title} subtitle={body} isTitleStrong />
+      </ListCard>
+      <Text variant="caption" color="textSecondary" className="px-1">
+        Notifications never show your moods, notes or tasks.
+      </Text>
+    </>
+  );
+}
