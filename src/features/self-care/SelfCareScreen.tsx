@@ -1,12 +1,102 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { PageTitle } from '../../components/Headers';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/IconButton';
+import { useEdgePadding } from '../../components/Screen';
+import { listChecklistTasks } from '../../db/tasks';
+import { getChecklistProgress } from '../../domain/task';
+import { useLocalDate } from '../../hooks/useClockValue';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useServices } from '../../hooks/useServices';
+import { SyncErrorBanner } from '../reminders/NotificationBanners';
+import { ProgressCard } from './ProgressCard';
+import { TaskIdeas } from './TaskIdeas';
+import { TaskRow } from './TaskRow';
+import { useChecklistActions } from './useChecklistActions';
+
+/** Larger than the scroll threshold, so that a swipe which holds no row scrolls the list. */
+const DRAG_ACTIVATION_DISTANCE = 16;
+
+/** The order is saved when this spring ends, so it settles quickly. */
+const DROP_SPRING = { damping: 40, stiffness: 600, mass: 0.6, energyThreshold: 1e-4 };
 
 export function SelfCareScreen(): ReactNode {
+  const navigation = useNavigation();
+  const padding = useEdgePadding();
+  const { haptics } = useServices();
+  const tasks = useDatabaseQuery(listChecklistTasks, useLocalDate());
+  const { addTask, toggleTask, moveTask } = useChecklistActions(tasks);
+  // The list leaves a dropped row where it fell, so it is remounted if the order was not saved.
+  const [failedDropCount, setFailedDropCount] = useState(0);
+
+  function openEditor(): void {
+    navigation.navigate('TaskEditor', {});
+  }
+
+  const header = (
+    <View className={`gap-3 pt-2 ${tasks.length > 0 ? 'pb-3' : ''}`}>
+      <PageTitle
+        title="Self-Care"
+        trailing={<IconButton label="Add task" icon="add" variant="tinted" onPress={openEditor} />}
+      />
+      <SyncErrorBanner />
+      {tasks.length > 0 ? (
+        <ProgressCard {...getChecklistProgress(tasks)} />
+      ) : (
+        <EmptyState
+          title="Add things that help you feel better."
+          message="Small ones count. Start with an idea below, or one of yours."
+        >
+          <Button label="Write your own" variant="secondary" onPress={openEditor} />
+        </EmptyState>
+      )}
+    </View>
+  );
+
+  const footer = (
+    <View className="gap-3 pb-4 pt-3">
+      <TaskIdeas tasks={tasks} onAdd={addTask} />
+    </View>
+  );
+
   return (
-    <Screen>
-      <PageTitle title="Self-Care" />
-    </Screen>
+    <View className="flex-1 bg-background" style={{ paddingTop: padding.top }}>
+      <DraggableFlatList
+        key={failedDropCount}
+        data={tasks}
+        keyExtractor={(task) => task.id}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        containerStyle={styles.container}
+        contentContainerStyle={styles.content}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        animationConfig={DROP_SPRING}
+        onDragBegin={() => haptics.playPattern('light')}
+        onDragEnd={({ from, to }) => {
+          if (from !== to && !moveTask(from, to)) setFailedDropCount(failedDropCount + 1);
+        }}
+        renderItem={({ item, drag, isActive }) => (
+          <TaskRow
+            task={item}
+            index={tasks.indexOf(item)}
+            taskCount={tasks.length}
+            isDragged={isActive}
+            onToggle={() => toggleTask(item)}
+            onDragStart={drag}
+            onMove={(toIndex) => moveTask(tasks.indexOf(item), toIndex)}
+          />
+        )}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: 20 },
+});
