@@ -18,7 +18,9 @@ const TITLES: Record<ResourceType, string> = {
 function formatInstruction({ type, smsKeyword }: Contact): string {
   if (type === 'phone') return 'You can dial this number from any phone.';
   if (type === 'web') return 'You can copy this address into a browser.';
-  return `You can text ${smsKeyword ? `${smsKeyword} to ` : ''}this number from any phone.`;
+  return smsKeyword
+    ? `You can text ${smsKeyword} to this number.`
+    : 'You can text this number from any phone.';
 }
 
 interface ContactFallbackSheetProps {

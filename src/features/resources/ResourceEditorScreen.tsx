@@ -73,7 +73,7 @@ export function ResourceEditorScreen({ route }: RootScreenProps<'ResourceEditor'
       />
       <TextField
         label="Title"
-        placeholder="My therapist"
+        placeholder="Who or what is it?"
         value={form.title}
         error={isSubmitted ? errors.title : null}
         onChangeText={(title) => changeForm({ title })}
@@ -88,7 +88,7 @@ export function ResourceEditorScreen({ route }: RootScreenProps<'ResourceEditor'
       />
       <TextField
         label="Note"
-        placeholder="Opening hours, an extension, anything useful"
+        placeholder="Optional: hours or an extension"
         multiline
         className="min-h-24"
         value={form.note}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../hooks/useLocale';
-import { formatAction, listDetails, RESOURCE_ICONS, type Resource } from './resourceText';
+import { formatSummary, RESOURCE_ICONS, type Resource } from './resourceText';
 import { useOpenContact } from './useOpenContact';
 
 interface ResourceRowProps {
@@ -20,7 +20,7 @@ export function ResourceRow({ resource, trailing }: ResourceRowProps): ReactNode
         isTitleStrong
         icon={RESOURCE_ICONS[resource.type]}
         title={resource.title}
-        subtitle={[formatAction(resource), ...listDetails(resource, formatter)].join(' · ')}
+        subtitle={formatSummary(resource, formatter)}
         trailing={trailing}
         onPress={openContact}
       />

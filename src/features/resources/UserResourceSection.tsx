@@ -22,7 +22,7 @@ function UserResourceRow({ resource }: { resource: UserResource }): ReactNode {
       actions={[
         {
           label: 'Edit',
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           variant: 'secondary',
           onPress: () => navigation.navigate('ResourceEditor', { resourceId: resource.id }),
         },

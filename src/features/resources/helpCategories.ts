@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/Icon';
 
-export interface HelpCategory {
+interface HelpCategory {
   id: string;
   title: string;
   icon: IconName;

@@ -8,7 +8,7 @@ import { getLengthError, sanitizeLine, sanitizeText } from '../../domain/text';
 
 export type ResourceForm = Pick<UserResource, 'title' | 'type' | 'value' | 'note'>;
 
-export type ResourceFormErrors = Record<'title' | 'value' | 'note', string | null>;
+type ResourceFormErrors = Record<'title' | 'value' | 'note', string | null>;
 
 export const EMPTY_RESOURCE_FORM: ResourceForm = { title: '', type: 'phone', value: '', note: '' };
 

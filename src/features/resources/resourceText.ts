@@ -17,6 +17,8 @@ export interface Resource {
 
 export type Contact = Pick<Resource, 'type' | 'value' | 'smsKeyword' | 'note'>;
 
+const MAX_SINGLE_LINE_LENGTH = 36;
+
 export const RESOURCE_ICONS: Record<ResourceType, IconName> = {
   phone: 'call',
   text: 'chatbubble',
@@ -40,7 +42,12 @@ function formatHours(hours: string, { formatTime }: Formatter): string {
     .replace(/\d\d:\d\d/g, (time) => (time === '24:00' ? 'midnight' : formatTime(time)));
 }
 
-/** Returns the opening hours and the note, which may both be absent. */
-export function listDetails({ hours, note }: Resource, formatter: Formatter): string[] {
-  return [hours ? formatHours(hours, formatter) : '', note ?? ''].filter(Boolean);
+/** Returns the action, hours and note. Long details get their own line, so they wrap cleanly. */
+export function formatSummary(resource: Resource, formatter: Formatter): string {
+  const { hours, note } = resource;
+  const action = formatAction(resource);
+  const details = [hours && formatHours(hours, formatter), note].filter(Boolean).join(' · ');
+  if (details === '') return action;
+  const isShort = action.length + details.length <= MAX_SINGLE_LINE_LENGTH;
+  return `${action}${isShort ? ' · ' : '\n'}${details}`;
 }

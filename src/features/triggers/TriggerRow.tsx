@@ -18,7 +18,7 @@ function RenameButton({ trigger }: { trigger: Trigger }): ReactNode {
     <>
       <IconButton
         label={`Rename ${trigger.name}`}
-        icon="pencil-outline"
+        icon="create-outline"
         variant="muted"
         onPress={() => setIsOpen(true)}
       />
