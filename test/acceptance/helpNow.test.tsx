@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { hideResource } from '../../src/db/resources';
+import { getSettings } from '../../src/db/settings';
+import { press } from '../actions';
+import { renderApp } from '../renderApp';
+import { openResources, seedResource } from '../resources';
+
+async function openHelpAfterFailedLaunch(regionCode: string | null) {
+  const app = await renderApp({
+    prepare({ databaseStorage, locale }) {
+      databaseStorage.state.openFailure = 'unreadable';
+      locale.state.regionCode = regionCode;
+    },
+  });
+  await press('Get help now');
+  return app;
+}
+
+test('a crisis line can be called after a failed launch', async () => {
+  const { services } = await openHelpAfterFailedLaunch('AU');
+
+  await press(/^Lifeline, Call/);
+
+  expect(services.links.openedLinks).toEqual([{ kind: 'phone', phoneNumber: '131114' }]);
+});
+
+test('an unknown region gets the banner and the international directory', async () => {
+  await openHelpAfterFailedLaunch(null);
+
+  expect(screen.getByText(/^If you are in danger/)).toBeOnTheScreen();
+  expect(screen.getByText('Find A Helpline')).toBeOnTheScreen();
+});
+
+test('a wrong region can be changed in the sheet', async () => {
+  await openHelpAfterFailedLaunch('US');
+
+  await press('Region, United States');
+  await press('New Zealand', 'radio');
+
+  expect(screen.getByText('Call 1737 · 24/7')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call 111 (New Zealand)' })).toBeOnTheScreen();
+});
+
+test('a call that fails shows the number, and closing that returns to the lines', async () => {
+  const { services } = await openHelpAfterFailedLaunch('GB');
+  services.links.state.isFailing = true;
+
+  await press(/^Samaritans/);
+  expect(screen.getByText('116 123')).toBeOnTheScreen();
+  await press('Close');
+
+  expect(screen.getByText('Samaritans')).toBeOnTheScreen();
+});
+
+test('the sheet shows hidden lines and none of the user’s own', async () => {
+  await openResources({
+    prepare(_, database) {
+      seedResource(database);
+      hideResource(database, 'us-crisis-text-line-text');
+    },
+  });
+  await press('Veterans');
+
+  await press('Get help now');
+
+  expect(screen.getByText('Crisis Text Line')).toBeOnTheScreen();
+  expect(screen.queryByText('My therapist')).toBeNull();
+});
+
+test('a region chosen in the sheet is not stored', async () => {
+  const { database } = await openResources();
+  await press('Veterans');
+  await press('Get help now');
+
+  await press('Region, United States');
+  await press('Spain', 'radio');
+
+  expect(getSettings(database).regionCode).toBeNull();
+});
