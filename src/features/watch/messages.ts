@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+
+import { MOODS } from '../../domain/mood';
+import type { Trigger } from '../../domain/trigger';
+import { createNumberSchema, timestampSchema } from '../backup/fieldSchemas';
+
+// docs/watch.md defines these messages.
+
+const MIN_UTC_OFFSET_MINUTES = -720;
+const MAX_UTC_OFFSET_MINUTES = 840;
+
+const envelopeSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({ checkInId: v.string() }));
+
+const watchItemSchema = v.object({
+  checkInId: v.pipe(v.string(), v.uuid(), v.toLowerCase()),
+  mood: v.picklist(MOODS),
+  triggerIds: v.array(v.string()),
+  createdAt: timestampSchema,
+  timeZoneOffsetMinutes: createNumberSchema(MIN_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES, 1),
+});
+
+export type WatchItem = v.InferOutput<typeof watchItemSchema>;
+
+export interface Acknowledgement {
+  checkInId: string;
+  status: 'accepted' | 'rejected';
+}
+
+export interface WatchContext {
+  triggers: Pick<Trigger, 'id' | 'name'>[];
+}
+
+interface WatchMessage {
+  /** Exactly as the watch sent it, for the acknowledgement. */
+  checkInId: string;
+  /** Null if a field is invalid. */
+  item: WatchItem | null;
+}
+
+/** Returns null if `payload` has no checkInId to acknowledge. */
+export function parseWatchMessage(payload: string): WatchMessage | null {
+  const envelope = v.safeParse(envelopeSchema, payload);
+  if (!envelope.success) return null;
+  const item = v.safeParse(watchItemSchema, envelope.output);
+  return { checkInId: envelope.output.checkInId, item: item.success ? item.output : null };
+}
