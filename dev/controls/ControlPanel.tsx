@@ -43,55 +43,65 @@ export function ControlPanel({ services }: { services: FakeServices }): ReactNod
   }
 
   return (
-    <View role="complementary" aria-label="Control panel" className="gap-4 py-2">
-      <Text variant="title">Clearing preview</Text>
-      <PanelSection title="Scenario (replaces the data)">
-        {Object.entries(SCENARIO_LABELS).map(([name, label]) => (
-          <PanelButton
+    <View
+      role="complementary"
+      aria-label="Control panel"
+      className="flex-row flex-wrap items-center justify-center gap-x-8 gap-y-4"
+    >
+      <WatchSimulator services={services} />
+      <View className="w-[480px] max-w-full gap-3.5 rounded-card border border-border bg-background p-5">
+        <Text variant="title">Clearing preview</Text>
+        <PanelSection title="Scenario (replaces the data)">
+          {Object.entries(SCENARIO_LABELS).map(([name, label]) => (
+            <PanelButton
+              key={name}
+              label={label}
+              onPress={() => location.assign(`?scenario=${name}`)}
+            />
+          ))}
+        </PanelSection>
+        {(['health', 'location', 'notifier'] as const).map((name) => (
+          <PanelChoice
             key={name}
-            label={label}
-            onPress={() => location.assign(`?scenario=${name}`)}
+            title={PERMISSION_TITLES[name]}
+            options={PERMISSION_OPTIONS}
+            getValue={() => {
+              const { permissionStatus } = services[name].state;
+              return permissionStatus === 'requested' ? 'granted' : permissionStatus;
+            }}
+            onSelect={(permissionStatus) =>
+              applyInBackground(() => Object.assign(services[name].state, { permissionStatus }))
+            }
           />
         ))}
-      </PanelSection>
-      {(['health', 'location', 'notifier'] as const).map((name) => (
-        <PanelChoice
-          key={name}
-          title={PERMISSION_TITLES[name]}
-          options={PERMISSION_OPTIONS}
-          getValue={() => {
-            const { permissionStatus } = services[name].state;
-            return permissionStatus === 'requested' ? 'granted' : permissionStatus;
-          }}
-          onSelect={(permissionStatus) =>
-            applyInBackground(() => Object.assign(services[name].state, { permissionStatus }))
-          }
-        />
-      ))}
-      <PanelSection title="Leave, and return after">
-        <PanelButton label="2 seconds" onPress={() => leaveAndReturn(2000)} />
-        <PanelButton label="1 minute" onPress={() => leaveAndReturn(millisecondsInMinute)} />
-        <PanelButton label="1 day" onPress={() => leaveAndReturn(millisecondsInDay)} />
-        <PanelButton label="Reset clock" onPress={() => leaveAndReturn(-clock.state.offsetMs)} />
-      </PanelSection>
-      <PanelSection title="Tap a notification">
-        <PanelButton label="Check-in reminder" onPress={() => tapReminder('checkin')} />
-        <PanelButton label="Task reminder" onPress={() => tapReminder('task')} />
-      </PanelSection>
-      <PanelChoice
-        title="Saving"
-        options={{ Works: false, Fails: true }}
-        getValue={() => databaseStorage.state.isWriteFailing}
-        onSelect={(isWriteFailing) => Object.assign(databaseStorage.state, { isWriteFailing })}
-      />
-      <PanelChoice
-        title="Calls, texts and links"
-        options={{ Work: false, Fail: true }}
-        getValue={() => links.state.isFailing}
-        onSelect={(isFailing) => Object.assign(links.state, { isFailing })}
-      />
-      <LockControls services={services} />
-      <WatchSimulator services={services} />
+        <PanelSection title="Leave, and return after">
+          <PanelButton label="2 seconds" onPress={() => leaveAndReturn(2000)} />
+          <PanelButton label="1 minute" onPress={() => leaveAndReturn(millisecondsInMinute)} />
+          <PanelButton label="1 day" onPress={() => leaveAndReturn(millisecondsInDay)} />
+          <PanelButton label="Reset clock" onPress={() => leaveAndReturn(-clock.state.offsetMs)} />
+        </PanelSection>
+        <PanelSection title="Tap a notification">
+          <PanelButton label="Check-in reminder" onPress={() => tapReminder('checkin')} />
+          <PanelButton label="Task reminder" onPress={() => tapReminder('task')} />
+        </PanelSection>
+        <View className="flex-row flex-wrap gap-x-8 gap-y-3.5">
+          <PanelChoice
+            title="Saving"
+            options={{ Works: false, Fails: true }}
+            getValue={() => databaseStorage.state.isWriteFailing}
+            onSelect={(isWriteFailing) => Object.assign(databaseStorage.state, { isWriteFailing })}
+          />
+          <PanelChoice
+            title="Calls, texts and links"
+            options={{ Work: false, Fail: true }}
+            getValue={() => links.state.isFailing}
+            onSelect={(isFailing) => Object.assign(links.state, { isFailing })}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-x-8 gap-y-3.5">
+          <LockControls services={services} />
+        </View>
+      </View>
     </View>
   );
 }

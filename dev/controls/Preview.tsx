@@ -16,15 +16,15 @@ export function Preview({ services }: { services: FakeServices }): ReactNode {
   const [fullWindowServices] = useState(() => ({ ...services, SafeAreaProvider }));
   if (!isWide) return <App services={fullWindowServices} />;
   return (
-    <View className="flex-1 flex-row items-center justify-center gap-10 bg-surfaceMuted p-4">
+    <View className="flex-1 flex-row items-center justify-center gap-8 bg-surfaceMuted p-4">
       <View
-        className="box-content max-h-full overflow-hidden rounded-[48px] border-[6px] border-text bg-background"
+        className="box-content max-h-full overflow-hidden rounded-[48px] border-[6px] border-controlTrack bg-background"
         style={{ width: PHONE_FRAME.width, height: PHONE_FRAME.height }}
       >
         <App services={services} />
       </View>
       <PaletteProvider>
-        <ScrollView className="max-h-full w-[340px] grow-0">
+        <ScrollView className="max-h-full w-[760px] shrink grow-0">
           <ControlPanel services={services} />
         </ScrollView>
       </PaletteProvider>
