@@ -56,5 +56,5 @@ export function getNotificationLimitError(
   const otherReminders = storedReminders.filter(({ id }) => id !== reminder.id);
   const notificationCount = [...otherReminders, reminder].flatMap(listNotifications).length;
   if (notificationCount <= MAX_PENDING_NOTIFICATIONS) return null;
-  return `Clearing can schedule ${MAX_PENDING_NOTIFICATIONS} notifications, and this would make ${notificationCount}. A daily reminder uses one; others use one for each day. Turn another reminder off first.`;
+  return `Clearing can schedule ${MAX_PENDING_NOTIFICATIONS} notifications, and this would make ${notificationCount}. Turn a reminder off or pick fewer days first.`;
 }

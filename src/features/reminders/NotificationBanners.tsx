@@ -13,7 +13,7 @@ export function PermissionBanner({ hasReminder }: { hasReminder: boolean }): Rea
   return (
     <Banner
       icon="notifications-off-outline"
-      text="Notifications are off for Clearing, so reminders stay off."
+      text="Reminders stay off until you allow notifications for Clearing."
       action={
         isDenied
           ? { label: 'Open system settings', onPress: openSystemSettings }
@@ -30,7 +30,7 @@ export function SyncErrorBanner(): ReactNode {
     <Banner
       icon="alert-circle"
       tone="danger"
-      text="Your reminders are saved, but your phone couldn’t schedule them."
+      text="Your reminders are saved, but your phone couldn’t update its schedule."
       action={{ label: 'Try again', onPress: runSync }}
     />
   );

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { ListCard } from '../../components/Card';
 import { DateTimeRow } from '../../components/DateTimeRow';
 import { EditorScreen } from '../../components/EditorScreen';
-import { FieldError } from '../../components/TextField';
-import { deleteReminder, listReminders, upsertReminder } from '../../db/reminders';
-import { ALL_WEEKDAYS, getNotificationLimitError, type ReminderInput } from '../../domain/reminder';
+import { PageIntro } from '../../components/PageIntro';
+import { deleteReminder, listReminders } from '../../db/reminders';
+import { ALL_WEEKDAYS, type ReminderInput } from '../../domain/reminder';
 import { useAnalytics } from '../../hooks/useAnalytics';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
@@ -14,6 +14,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { PermissionBanner } from './NotificationBanners';
 import { NotificationPreview } from './NotificationPreview';
 import { useNotificationState } from './ReminderProvider';
+import { useStoreReminder } from './useStoreReminder';
 import { WeekdayField } from './WeekdayField';
 
 const DEFAULT_TIME = '20:00';
@@ -36,6 +37,7 @@ export function ReminderEditorScreen({ route }: RootScreenProps<'ReminderEditor'
   const analytics = useAnalytics();
   const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
+  const storeReminder = useStoreReminder();
   const { requestPermission } = useNotificationState();
   const [original] = useState(
     () =>
@@ -43,25 +45,13 @@ export function ReminderEditorScreen({ route }: RootScreenProps<'ReminderEditor'
       createReminder(crypto.createUuid()),
   );
   const [reminder, setReminder] = useState(original);
-  const [limitError, setLimitError] = useState<string | null>(null);
-
-  function changeReminder(changes: Partial<ReminderInput>): void {
-    setReminder({ ...reminder, ...changes });
-    setLimitError(null);
-  }
-
-  function storeReminder(isEnabled: boolean): boolean {
-    const savedReminder = { ...reminder, isEnabled };
-    const error = getNotificationLimitError(listReminders(database), savedReminder);
-    setLimitError(error);
-    return error === null && writeDatabase(() => upsertReminder(database, savedReminder));
-  }
 
   async function saveReminder(): Promise<boolean> {
     if (reminder.weekdays.length === 0) return false;
-    if (!isNew) return storeReminder(original.isEnabled);
+    if (!isNew) return storeReminder(reminder);
     const status = await requestPermission();
-    if (status === null || !storeReminder(status === 'granted')) return false;
+    if (status === null || !storeReminder({ ...reminder, isEnabled: status === 'granted' }))
+      return false;
     analytics.track('reminder_added');
     return true;
   }
@@ -86,20 +76,20 @@ export function ReminderEditorScreen({ route }: RootScreenProps<'ReminderEditor'
       onSave={saveReminder}
       deletion={isNew ? undefined : deletion}
     >
+      <PageIntro title="When suits you?" message="It’s only a nudge, and it’s fine to skip it." />
       <PermissionBanner hasReminder={!isNew} />
       <ListCard>
         <DateTimeRow
           title="Time"
           mode="time"
           value={reminder.time}
-          onChange={(time) => changeReminder({ time })}
+          onChange={(time) => setReminder({ ...reminder, time })}
         />
       </ListCard>
       <WeekdayField
         weekdays={reminder.weekdays}
-        onChange={(weekdays) => changeReminder({ weekdays })}
+        onChange={(weekdays) => setReminder({ ...reminder, weekdays })}
       />
-      {limitError && <FieldError message={limitError} />}
       <NotificationPreview kind="checkin" />
     </EditorScreen>
   );

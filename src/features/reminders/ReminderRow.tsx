@@ -5,20 +5,17 @@ import { View } from 'react-native';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { listReminders, upsertReminder } from '../../db/reminders';
-import { getNotificationLimitError, type Reminder } from '../../domain/reminder';
+import type { Reminder } from '../../domain/reminder';
 import { showErrorToast } from '../../hooks/toasts';
-import { useDatabase } from '../../hooks/useDatabase';
-import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { useLocale } from '../../hooks/useLocale';
 import { formatWeekdays } from './formatWeekdays';
 import { useNotificationState } from './ReminderProvider';
+import { useStoreReminder } from './useStoreReminder';
 
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const navigation = useNavigation();
   const locale = useLocale();
-  const database = useDatabase();
-  const writeDatabase = useDatabaseWrite();
+  const storeReminder = useStoreReminder();
   const { isBlocked, requestPermission } = useNotificationState();
   const isOn = reminder.isEnabled && !isBlocked;
   const timeText = locale.formatTime(reminder.time);
@@ -30,10 +27,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
       if (status === null) return;
       if (status !== 'granted') return showErrorToast('Allow notifications to turn this on.');
     }
-    const changedReminder = { ...reminder, isEnabled };
-    const limitError = getNotificationLimitError(listReminders(database), changedReminder);
-    if (limitError) return showErrorToast(limitError);
-    writeDatabase(() => upsertReminder(database, changedReminder));
+    storeReminder({ ...reminder, isEnabled });
   }
 
   return (

@@ -19,8 +19,8 @@ import { TaskIdeas } from './TaskIdeas';
 import { TaskRow } from './TaskRow';
 import { useChecklistActions } from './useChecklistActions';
 
-/** Larger than the scroll threshold, so that a swipe which holds no row scrolls the list. */
-const DRAG_ACTIVATION_DISTANCE = 16;
+/** The list's pan gesture must lose to scrolling, except while a row is held. */
+const ACTIVATION_DISTANCES = { idle: 24, dragging: 1 };
 
 /** The order is saved when this spring ends, so it settles quickly. */
 const DROP_SPRING = { damping: 40, stiffness: 600, mass: 0.6, energyThreshold: 1e-4 };
@@ -31,11 +31,22 @@ export function SelfCareScreen(): ReactNode {
   const { haptics } = useServices();
   const tasks = useDatabaseQuery(listChecklistTasks, useLocalDate());
   const { addTask, toggleTask, moveTask } = useChecklistActions(tasks);
+  const [isDragging, setIsDragging] = useState(false);
   // The list leaves a dropped row where it fell, so it is remounted if the order was not saved.
   const [failedDropCount, setFailedDropCount] = useState(0);
 
   function openEditor(): void {
     navigation.navigate('TaskEditor', {});
+  }
+
+  function beginDrag(): void {
+    setIsDragging(true);
+    haptics.playPattern('light');
+  }
+
+  function endDrag({ from, to }: { from: number; to: number }): void {
+    setIsDragging(false);
+    if (from !== to && !moveTask(from, to)) setFailedDropCount(failedDropCount + 1);
   }
 
   const header = (
@@ -50,7 +61,7 @@ export function SelfCareScreen(): ReactNode {
       ) : (
         <EmptyState
           title="Add things that help you feel better."
-          message="Small ones count. Start with an idea below, or one of yours."
+          message="Small ones count. Start with an idea below, or one of your own."
         >
           <Button label="Write your own" variant="secondary" onPress={openEditor} />
         </EmptyState>
@@ -74,18 +85,17 @@ export function SelfCareScreen(): ReactNode {
         ListFooterComponent={footer}
         containerStyle={styles.container}
         contentContainerStyle={styles.content}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
         animationConfig={DROP_SPRING}
-        onDragBegin={() => haptics.playPattern('light')}
-        onDragEnd={({ from, to }) => {
-          if (from !== to && !moveTask(from, to)) setFailedDropCount(failedDropCount + 1);
-        }}
+        onDragBegin={beginDrag}
+        onDragEnd={endDrag}
         renderItem={({ item, drag, isActive }) => (
           <TaskRow
             task={item}
             index={tasks.indexOf(item)}
             taskCount={tasks.length}
             isDragged={isActive}
+            isListDragging={isDragging}
             onToggle={() => toggleTask(item)}
             onDragStart={drag}
             onMove={(toIndex) => moveTask(tasks.indexOf(item), toIndex)}

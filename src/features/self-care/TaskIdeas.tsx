@@ -5,6 +5,8 @@ import { SectionHeader } from '../../components/Headers';
 import type { SelfCareTask } from '../../domain/task';
 import { foldText } from '../../domain/text';
 
+const SHOWN_IDEA_COUNT = 4;
+
 const IDEAS = [
   'Slow breathing',
   'Stretch',
@@ -20,10 +22,10 @@ interface TaskIdeasProps {
   onAdd(title: string): void;
 }
 
-/** Offers the ideas that are not on the list yet. */
+/** Offers a few ideas that are not on the list yet. */
 export function TaskIdeas({ tasks, onAdd }: TaskIdeasProps): ReactNode {
   const titles = tasks.map((task) => foldText(task.title));
-  const ideas = IDEAS.filter((idea) => !titles.includes(foldText(idea)));
+  const ideas = IDEAS.filter((idea) => !titles.includes(foldText(idea))).slice(0, SHOWN_IDEA_COUNT);
   if (ideas.length === 0) return null;
   return (
     <>

@@ -18,6 +18,7 @@ interface TaskRowProps {
   index: number;
   taskCount: number;
   isDragged: boolean;
+  isListDragging: boolean;
   onToggle(): void;
   onDragStart(): void;
   /** Returns whether the task was moved. */
@@ -25,8 +26,7 @@ interface TaskRowProps {
 }
 
 /** Each row draws its own part of the card, because the rows are cells of one scrolling list. */
-function getFrameClasses(isFirst: boolean, isLast: boolean, isDragged: boolean): string {
-  if (isDragged) return 'rounded-card border border-primary';
+function getCardSliceClasses(isFirst: boolean, isLast: boolean): string {
   return `border-x border-border ${isFirst ? 'rounded-t-card border-t' : 'pt-px'} ${isLast ? 'rounded-b-card border-b' : 'pb-px'}`;
 }
 
@@ -35,6 +35,7 @@ export function TaskRow({
   index,
   taskCount,
   isDragged,
+  isListDragging,
   onToggle,
   onDragStart,
   onMove,
@@ -48,6 +49,11 @@ export function TaskRow({
   const reminderText =
     task.reminderTime && `${formatTime(task.reminderTime)}${isReminderOn ? '' : ' · Off'}`;
 
+  // Slices would show their corners out of order, so during a drag each row is a whole card.
+  const frameClasses = isListDragging
+    ? `rounded-card border ${isDragged ? 'border-primary' : 'border-border'}`
+    : getCardSliceClasses(isFirst, isLast);
+
   function moveByAction({ nativeEvent }: AccessibilityActionEvent): void {
     const toIndex = index + (nativeEvent.actionName === MOVE_UP_ACTION.name ? -1 : 1);
     if (!onMove(toIndex)) return;
@@ -55,14 +61,14 @@ export function TaskRow({
   }
 
   return (
-    <View className={`min-h-15 flex-row bg-surface ${getFrameClasses(isFirst, isLast, isDragged)}`}>
-      {!isFirst && !isDragged && <View className="absolute inset-x-4 top-0 h-px bg-border" />}
+    <View className={`min-h-15 flex-row bg-surface ${frameClasses}`}>
+      {!isFirst && !isListDragging && <View className="absolute inset-x-4 top-0 h-px bg-border" />}
       <TaskCheckbox label={task.title} isChecked={task.isCompleted} onPress={onToggle} />
       <Touchable
         label={`Edit ${task.title}${reminderText ? `, reminder ${reminderText}` : ''}`}
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         onLongPress={onDragStart}
-        className="flex-1 justify-center py-3"
+        className={`flex-1 justify-center py-3 ${taskCount > 1 ? '' : 'pr-4'}`}
       >
         <Text color={task.isCompleted ? 'textSecondary' : 'text'}>{task.title}</Text>
         {reminderText && (

@@ -6,6 +6,7 @@ import { ALL_WEEKDAYS, getNotificationLimitError, type ReminderInput } from '../
 import { getTaskTitleError } from '../../domain/task';
 import { sanitizeLine } from '../../domain/text';
 import { useDatabase } from '../../hooks/useDatabase';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { useServices } from '../../hooks/useServices';
 import type { Crypto } from '../../services/crypto';
@@ -52,6 +53,7 @@ export function useTaskForm(taskId: string | undefined): TaskForm {
   const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
   const { isBlocked } = useNotificationState();
+  const storedReminders = useDatabaseQuery(listReminders);
   const [original] = useState(() => loadTask(database, crypto, taskId));
   const [title, setTitle] = useState(original.title);
   const [reminder, setReminder] = useState(original.reminder);
@@ -67,7 +69,6 @@ export function useTaskForm(taskId: string | undefined): TaskForm {
     weekdays: ALL_WEEKDAYS,
     isEnabled: reminder.status === 'enabled' && canEnable,
   };
-  const [storedReminders] = useState(() => listReminders(database));
   const reminderError = getNotificationLimitError(storedReminders, reminderInput);
   const titleError = getTaskTitleError(title);
 
