@@ -6,6 +6,7 @@ import { ALL_WEEKDAYS, type ReminderInput } from '../src/domain/reminder';
 import type { Database } from '../src/services/database';
 import { DEFAULT_NOW } from './database';
 import type { FakeNotifier } from './fakes/fakeNotifier';
+import { renderApp } from './renderApp';
 
 /** Inserts an enabled daily check-in reminder at 8:30 PM, unless `fields` say otherwise. */
 export function seedReminder(database: Database, fields: Partial<ReminderInput> = {}) {
@@ -39,4 +40,14 @@ export function listSchedule(notifier: FakeNotifier) {
   return notifier.state.pendingNotifications
     .map(({ time, weekday }) => `${time} ${weekday ?? 'daily'}`)
     .sort();
+}
+
+/** Like renderApp, with notifications allowed and the rows that `seedRows` inserts. */
+export function renderWithPermission(seedRows?: (database: Database) => void) {
+  return renderApp({
+    prepare({ notifier }, database) {
+      notifier.state.permissionStatus = 'granted';
+      seedRows?.(database);
+    },
+  });
 }
