@@ -1,4 +1,4 @@
-function getSum(values: number[]): number {
+export function getSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
