@@ -41,7 +41,7 @@ const SEEDS = {
   ],
   sparse: [89, 71, 70, 52, 38, 37, 36, 19, 8, 2].map((daysAgo, index) => ({
     recordedAt: getRecordedAt(daysAgo),
-    mood: MOODS[(index * index + 1) % MOODS.length],
+    mood: MOODS[(index * 2 + 1) % MOODS.length],
   })),
   longNames: LONG_TRIGGER_NAMES.map((_, index) => ({
     recordedAt: getRecordedAt(index),

@@ -36,18 +36,6 @@ function buildLastValueSql(column: 'steps' | 'sleepHours'): string {
     ORDER BY createdAt DESC, rowId DESC LIMIT 1) AS ${column}`;
 }
 
-/** Returns the dates of the first and the last check-in, or null if there is none. */
-export function findHistoryRange(database: Database): DateRange | null {
-  // SQLite seeks the index for min() or max() only when it is the sole aggregate of its query.
-  const [range] = database.getAllSync<DateRange>(
-    `SELECT (SELECT min(localDate) FROM checkIns) AS startDate,
-       (SELECT max(localDate) FROM checkIns) AS endDate
-     WHERE startDate IS NOT NULL`,
-    [],
-  );
-  return range ?? null;
-}
-
 /** Returns one row for each day of `range` that has a check-in, oldest first. */
 export function listDaySummaries(database: Database, range: DateRange): DaySummary[] {
   return database.getAllSync<DaySummary>(

@@ -21,7 +21,9 @@ CREATE TABLE checkIns (
   CHECK ((latitude IS NULL) = (longitude IS NULL))
 ) STRICT;
 
-CREATE INDEX checkInsByDate ON checkIns (localDate, createdAt);
+-- The first three columns are the order of every list. The last two let daily averages, the mood
+-- filter and the search run on the index alone.
+CREATE INDEX checkInsByDate ON checkIns (localDate, createdAt, rowId, mood, searchText);
 
 CREATE TABLE triggers (
   rowId INTEGER PRIMARY KEY,

@@ -8,7 +8,7 @@ import { PageTitle } from '../../components/Headers';
 import { useEdgePadding } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EMPTY_FILTER } from '../../db/checkInSearch';
-import { findHistoryRange } from '../../db/historyAggregates';
+import { getJournalRange } from '../../db/exportRows';
 import type { DateRange } from '../../domain/calendar';
 import { useAnalytics } from '../../hooks/useAnalytics';
 import { useLocalDate } from '../../hooks/useClockValue';
@@ -41,7 +41,7 @@ export function HistoryScreen(): ReactNode {
   const analytics = useAnalytics();
   const padding = useEdgePadding();
   const today = useLocalDate();
-  const historyRange = useDatabaseQuery(findHistoryRange);
+  const historyRange = useDatabaseQuery(getJournalRange);
   const [view, setView] = useState<'graph' | 'list'>('graph');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   useFocusEffect(useCallback(() => analytics.track('history_viewed'), [analytics]));

@@ -5,6 +5,7 @@ import { Landscape } from '../../components/artwork/Landscape';
 import { MoodIcon } from '../../components/artwork/MoodIcon';
 import { Text } from '../../components/Text';
 import type { Mood } from '../../domain/mood';
+import { useScreenSize } from '../../hooks/useScreenSize';
 
 interface MoodHeroProps {
   mood: Mood;
@@ -17,15 +18,15 @@ export function MoodHero({ mood, title, subtitle }: MoodHeroProps): ReactNode {
   return (
     <View>
       <View className="flex-row items-center gap-2 pl-6 pr-[7%]">
-        <View className="flex-1 py-3">
+        <View className="flex-1 pb-6 pt-3">
           <Text role="heading" variant="display">
             {title}
           </Text>
           <Text color="textSecondary">{subtitle}</Text>
         </View>
-        <MoodIcon mood={mood} size={108} />
+        <MoodIcon mood={mood} size={useScreenSize().isShort ? 80 : 108} />
       </View>
-      <Landscape className="-mt-7" />
+      <Landscape className="-mt-10" />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../db/historyAggregates';
 import { getRangeEndingOn, getWeekday, type LocalDate } from '../../../domain/calendar';
 import type { Database } from '../../../services/database';
-import { getAutocorrelation, getMean, getPooledTStatistic } from './statistics';
+import { getAssociationScore, getMean } from './statistics';
 
 export const FINDINGS_DAY_COUNT = 90;
 export const SHORT_SLEEP_HOURS = 6;
@@ -14,7 +14,7 @@ export const SHORT_SLEEP_HOURS = 6;
 const MAX_FINDING_COUNT = 3;
 const MIN_GROUP_DAY_COUNT = 5;
 const MIN_MOOD_DIFFERENCE = 0.3;
-const BASE_SCORE_THRESHOLD = 3.2;
+const BASE_SCORE_THRESHOLD = 3;
 /** The number of comparisons for which BASE_SCORE_THRESHOLD is calibrated. */
 const BASE_COMPARISON_COUNT = 14;
 const SATURDAY = 6;
@@ -43,7 +43,7 @@ interface Comparison {
   finding: Finding;
   /** The absolute difference of the two average moods. */
   difference: number;
-  /** |t|, discounted for autocorrelation. */
+  /** The evidence for a link in the direction of the difference, in standard deviations. */
   score: number;
 }
 
@@ -77,16 +77,11 @@ function compareDays({ factor, days, hasFactor }: Candidate): Comparison | null 
 
   const daysWith = { averageMood: getMean(moodsWith), dayCount: moodsWith.length };
   const daysWithout = { averageMood: getMean(moodsWithout), dayCount: moodsWithout.length };
-  // Two series that both come in runs overlap by chance more often than t assumes.
-  const correlation = Math.max(
-    0,
-    getAutocorrelation(moods) * getAutocorrelation(flags.map(Number)),
-  );
-  const discount = Math.sqrt((1 - correlation) / (1 + correlation));
+  const difference = daysWith.averageMood - daysWithout.averageMood;
   return {
     finding: { factor, daysWith, daysWithout },
-    difference: Math.abs(daysWith.averageMood - daysWithout.averageMood),
-    score: Math.abs(getPooledTStatistic(moodsWith, moodsWithout)) * discount,
+    difference: Math.abs(difference),
+    score: Math.sign(difference) * getAssociationScore(moods, flags.map(Number)),
   };
 }
 

@@ -20,23 +20,42 @@ function listDeviations(values: number[]): number[] {
   return values.map((value) => value - mean);
 }
 
-function getSumOfSquares(values: number[]): number {
-  return getSum(listDeviations(values).map((deviation) => deviation ** 2));
+function getDotProduct(first: number[], second: number[]): number {
+  return getSum(first.map((value, index) => value * (second[index] ?? 0)));
 }
 
 /** Returns the lag-1 autocorrelation of `series`, or 0 if it is constant. */
-export function getAutocorrelation(series: number[]): number {
-  const sumOfSquares = getSumOfSquares(series);
-  if (sumOfSquares === 0) return 0;
+function getAutocorrelation(series: number[]): number {
   const deviations = listDeviations(series);
-  const products = deviations.map((deviation, index) => deviation * (deviations[index + 1] ?? 0));
-  return getSum(products) / sumOfSquares;
+  const sumOfSquares = getDotProduct(deviations, deviations);
+  return sumOfSquares === 0 ? 0 : getDotProduct(deviations.slice(1), deviations) / sumOfSquares;
 }
 
-/** Returns the two-sample t statistic with pooled variance. */
-export function getPooledTStatistic(first: number[], second: number[]): number {
-  const pooledVariance =
-    (getSumOfSquares(first) + getSumOfSquares(second)) / (first.length + second.length - 2);
-  const standardError = Math.sqrt(pooledVariance * (1 / first.length + 1 / second.length));
-  return (getMean(first) - getMean(second)) / standardError;
+/** Returns Pearson's r of two series of equal length, or 0 if either is constant. */
+function getCorrelation(first: number[], second: number[]): number {
+  const [x, y] = [listDeviations(first), listDeviations(second)];
+  const scale = Math.sqrt(getDotProduct(x, x) * getDotProduct(y, y));
+  return scale === 0 ? 0 : getDotProduct(x, y) / scale;
+}
+
+/** Subtracts from each value, except the first, `coefficient` times the value before it. */
+function prewhitenSeries(series: number[], coefficient: number): number[] {
+  return series.slice(1).map((value, index) => value - coefficient * (series[index] ?? 0));
+}
+
+/**
+ * Returns a signed score for the link between `outcomes` and `predictors`, which is approximately
+ * standard normal when there is none. Series that both come in runs overlap by chance more often
+ * than a plain test assumes, so the carry-over from one outcome to the next is removed first.
+ */
+export function getAssociationScore(outcomes: number[], predictors: number[]): number {
+  const carryOver = Math.max(0, getAutocorrelation(outcomes));
+  const correlation = getCorrelation(
+    prewhitenSeries(outcomes, carryOver),
+    prewhitenSeries(predictors, carryOver),
+  );
+  const degreesOfFreedom = outcomes.length - 3;
+  // The normal approximation of the correlation's t statistic, so one threshold suits any length.
+  const unexplainedShare = Math.max(0, 1 - correlation ** 2);
+  return Math.sign(correlation) * Math.sqrt(-(degreesOfFreedom - 0.5) * Math.log(unexplainedShare));
 }

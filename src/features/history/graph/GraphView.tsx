@@ -1,9 +1,11 @@
+import { daysInWeek } from 'date-fns/constants';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import {
   addLocalDays,
+  countDays,
   getRangeEndingOn,
   type DateRange,
   type LocalDate,
@@ -26,12 +28,19 @@ interface GraphViewProps extends HistoryBounds {
   onSelectTrigger(triggerId: string, range: DateRange): void;
 }
 
+/** A history of a few days would sit in one corner of the default range. */
+function getInitialDayCount(historyRange: DateRange): number {
+  return countDays(historyRange) <= daysInWeek ? daysInWeek : DEFAULT_DAY_COUNT;
+}
+
 export const GraphView = memo(function GraphView({
   firstDate,
   latestDate,
   onSelectTrigger,
 }: GraphViewProps): ReactNode {
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [dayCount, setDayCount] = useState(() =>
+    getInitialDayCount({ startDate: firstDate, endDate: latestDate }),
+  );
   // Null is the latest period, which moves on at midnight.
   const [pastEndDate, setPastEndDate] = useState<LocalDate | null>(null);
   const endDate = pastEndDate ?? latestDate;

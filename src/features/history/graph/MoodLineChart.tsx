@@ -41,9 +41,10 @@ function listDayPoints({ range, days }: Period): DayPoint[] {
   }));
 }
 
-function getMarkSizes(dayCount: number): { radius: number; strokeWidth: number } {
-  if (dayCount <= daysInWeek) return { radius: 5.5, strokeWidth: 2.5 };
-  return dayCount <= 30 ? { radius: 4, strokeWidth: 2 } : { radius: 2.75, strokeWidth: 1.25 };
+/** Marks shrink as the plot fills, so that a few days stand out and many do not merge. */
+function getMarkSizes(pointCount: number): { radius: number; strokeWidth: number } {
+  if (pointCount <= daysInWeek) return { radius: 5.5, strokeWidth: 2.5 };
+  return pointCount <= 30 ? { radius: 4, strokeWidth: 2 } : { radius: 2.75, strokeWidth: 1.25 };
 }
 
 function useDateTicks({ range }: Period, { maxX }: Plot): Tick[] {
@@ -121,7 +122,7 @@ export function MoodLineChart({
     return Gesture.Race(drag, tap);
   }, [onSelectDate, plot, points]);
 
-  const { radius, strokeWidth } = getMarkSizes(dayCount);
+  const { radius, strokeWidth } = getMarkSizes(points.length);
   const selectedPoint = points.find(({ localDate }) => localDate === selectedDate);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -16,7 +16,7 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
 
 function NoMatches({ onClear }: { onClear(): void }): ReactNode {
   return (
-    <View aria-live="polite" className="px-5 pt-3">
+    <View aria-live="polite" className="px-5 pt-4">
       <EmptyState mood={3} title="No matches" message="Try other words, or fewer filters.">
         <Button label="Show all check-ins" variant="secondary" onPress={onClear} />
       </EmptyState>
