@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addLocalDays } from '../src/domain/calendar';
 import { MOODS } from '../src/domain/mood';
