@@ -71,9 +71,11 @@ export function insertRows<Item>(
   for (const page of splitIntoPages(records)) {
     const rows = page.map((record) => toRow(record, recordIndex++));
     const columns = Object.keys(rows[0]!);
+    // Materializing each row as JSONB parses it once, instead of once for each column.
     database.runSync(
-      `INSERT INTO ${table} (${columns.join()})
-       SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
+      `WITH page (record) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+       INSERT INTO ${table} (${columns.join()})
+       SELECT ${columns.map((_, index) => `record ->> '$[${index}]'`).join()} FROM page`,
       [JSON.stringify(rows.map((row) => Object.values(row)))],
     );
   }

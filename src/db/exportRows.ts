@@ -3,6 +3,7 @@ import type { Database } from '../services/database';
 import { getTriggerListSql, selectColumn, selectJsonPages, selectValue } from './bulk';
 
 export type ExportRow = [
+  localDate: LocalDate,
   createdAt: string,
   timeZoneOffsetMinutes: number,
   mood: number,
@@ -16,7 +17,7 @@ export type ExportRow = [
   note: string,
 ];
 
-const EXPORT_ROW_JSON = `json_array(createdAt, timeZoneOffsetMinutes, mood,
+const EXPORT_ROW_JSON = `json_array(localDate, createdAt, timeZoneOffsetMinutes, mood,
   ${getTriggerListSql('name')},
   energy, sleepHours, steps, placeName, latitude, longitude, note)`;
 

@@ -1,6 +1,6 @@
 import { selectExportPages, type ExportRow } from '../../db/exportRows';
 import type { DateRange, LocalDate } from '../../domain/calendar';
-import { getLocalDate, getLocalTime } from '../../domain/recordedTime';
+import { getLocalTime } from '../../domain/recordedTime';
 import type { Database } from '../../services/database';
 import type { OutgoingFile } from '../../services/fileTransfer';
 
@@ -26,6 +26,7 @@ function formatTextCell(text: string): string {
 
 function formatLine(row: ExportRow, { includesNotes, includesPlaces }: CsvOptions): string {
   const [
+    localDate,
     createdAt,
     timeZoneOffsetMinutes,
     mood,
@@ -38,11 +39,10 @@ function formatLine(row: ExportRow, { includesNotes, includesPlaces }: CsvOption
     longitude,
     note,
   ] = row;
-  const time = { createdAt, timeZoneOffsetMinutes };
   // join() writes null as an empty cell, and a number with a decimal point in every locale.
   const cells = [
-    getLocalDate(time),
-    getLocalTime(time),
+    localDate,
+    getLocalTime({ createdAt, timeZoneOffsetMinutes }),
     mood,
     formatTextCell(triggerNames.map((name) => name.replaceAll(';', ',')).join(';')),
     energy,
