@@ -78,7 +78,9 @@ describe('shareFile', () => {
   test('leaves no file if the sheet fails to open', async () => {
     jest.mocked(shareAsync).mockRejectedValue(new Error('No activity'));
 
-    await expect(createFileTransferOn('android').shareFile(CSV_FILE)).rejects.toThrow('No activity');
+    await expect(createFileTransferOn('android').shareFile(CSV_FILE)).rejects.toThrow(
+      'No activity',
+    );
     expect(listCachedFileUris()).toEqual([]);
   });
 

@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { NavigationHeader } from '../../components/Headers';
+import { IllustratedScreen } from '../../components/IllustratedScreen';
 import { ListRow } from '../../components/ListRow';
-import { PageIntro } from '../../components/PageIntro';
-import { Screen } from '../../components/Screen';
 import { countStoredRecords } from '../../db/backupRecords';
 import { updateSettings } from '../../db/settings';
 import { hasRecords, MAX_BACKUP_SIZE_MB } from '../../domain/backup';
@@ -69,37 +67,39 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
   const { lastBackupAt } = useSettings();
   const counts = useDatabaseQuery(countStoredRecords);
   return (
-    <Screen
-      header={<NavigationHeader title="Back up and restore" />}
-      footer={<BackupButton isEmpty={!hasRecords(counts)} />}
+    <IllustratedScreen
+      title="Back up and restore"
+      skyColor="moodTint4"
+      artwork="archive-outline"
+      headline="Keep a copy of your journal"
+      message="It lives only on this phone. A backup file brings it back on a new one, or after a forgotten passcode."
+      footer={
+        <>
+          <BackupButton isEmpty={!hasRecords(counts)} />
+          <Button
+            label="Restore from a backup"
+            variant="plain"
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </>
+      }
     >
-      <PageIntro
-        title="Keep a copy of your journal"
-        message="It lives only on this phone. A backup file brings it back on a new one, or after a forgotten passcode."
+      <Banner
+        icon="lock-open-outline"
+        text="Anyone with the file can read it, even without your passcode. Keep it somewhere private."
       />
       <ListCard>
         <ListRow
-          icon="time-outline"
-          title={lastBackupAt ? 'Last backup file made' : 'No backup file made yet'}
-          subtitle={lastBackupAt ? formatInstant(lastBackupAt) : 'It only takes a moment.'}
-        />
-        <ListRow
-          icon="archive-outline"
+          icon="book-outline"
           title={formatCount(counts.checkIns, 'check-in')}
           subtitle="With your triggers, checklist, reminders and resources."
         />
-      </ListCard>
-      <Banner
-        icon="lock-open-outline"
-        text="Anyone with the file can read it, even without your passcode. Keep it somewhere private, off this phone."
-      />
-      <ListCard>
         <ListRow
-          icon="download-outline"
-          title="Restore from a backup"
-          onPress={() => navigation.navigate('Restore')}
+          icon="time-outline"
+          title={lastBackupAt ? 'Last backup file made' : 'No backup file made yet'}
+          subtitle={lastBackupAt ? formatInstant(lastBackupAt) : undefined}
         />
       </ListCard>
-    </Screen>
+    </IllustratedScreen>
   );
 }

@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { NavigationHeader } from '../../components/Headers';
+import { IllustratedScreen } from '../../components/IllustratedScreen';
 import { ListRow } from '../../components/ListRow';
-import { PageIntro } from '../../components/PageIntro';
-import { Screen } from '../../components/Screen';
 import type { Backup } from '../../domain/backup';
 import { useBusyState } from '../../hooks/useBusyState';
 import { useServices } from '../../hooks/useServices';
@@ -20,6 +18,20 @@ export interface PickedBackup {
 }
 
 const READ_FAILURE_MESSAGE = 'Couldn’t open the file. Save it to this phone, then try again.';
+
+const INTRODUCTION_CONTENT = {
+  skyColor: 'moodTint4',
+  artwork: 'download-outline',
+  headline: 'Bring your journal back',
+  message: 'Choose a backup file that Clearing made, on this phone or another.',
+} as const;
+
+const FAILURE_CONTENT = {
+  skyColor: 'moodTint3',
+  artwork: 'document-outline',
+  headline: 'That file didn’t work',
+  message: 'Nothing on this phone has changed.',
+} as const;
 
 export function RestoreFileStep({ onPick }: { onPick(picked: PickedBackup): void }): ReactNode {
   const { fileTransfer } = useServices();
@@ -40,8 +52,9 @@ export function RestoreFileStep({ onPick }: { onPick(picked: PickedBackup): void
   }
 
   return (
-    <Screen
-      header={<NavigationHeader title="Restore" />}
+    <IllustratedScreen
+      title="Restore"
+      {...(errorMessage ? FAILURE_CONTENT : INTRODUCTION_CONTENT)}
       footer={
         <Button
           label={isBusy ? 'Checking the file…' : 'Choose a backup file'}
@@ -52,33 +65,28 @@ export function RestoreFileStep({ onPick }: { onPick(picked: PickedBackup): void
       }
     >
       {errorMessage ? (
-        <View role="alert" className="gap-3">
-          <PageIntro title="That file didn’t work" message="Nothing on this phone has changed." />
+        <View accessible role="alert" aria-live="assertive">
           <Banner tone="danger" icon="alert-circle" text={errorMessage} />
         </View>
       ) : (
-        <PageIntro
-          title="Bring your journal back"
-          message="Choose a backup file that Clearing made, on this phone or another."
-        />
+        <ListCard>
+          <ListRow
+            icon="document-outline"
+            title="Look for clearing-backup"
+            subtitle="Its name ends in the date and .json."
+          />
+          <ListRow
+            icon="eye-outline"
+            title="You see what’s in it first"
+            subtitle="Nothing is added until you say so."
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title="It only adds what’s missing"
+            subtitle="What’s on this phone is never changed or deleted."
+          />
+        </ListCard>
       )}
-      <ListCard>
-        <ListRow
-          icon="document-outline"
-          title="Look for clearing-backup"
-          subtitle="Its name ends in the date and .json."
-        />
-        <ListRow
-          icon="eye-outline"
-          title="You see what’s in it first"
-          subtitle="Nothing is added until you say so."
-        />
-        <ListRow
-          icon="shield-checkmark-outline"
-          title="It only adds what’s missing"
-          subtitle="What’s on this phone is never changed or deleted."
-        />
-      </ListCard>
-    </Screen>
+    </IllustratedScreen>
   );
 }

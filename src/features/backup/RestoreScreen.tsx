@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RecordCounts } from '../../domain/backup';
-import type { RootScreenProps } from '../../navigation/routes';
 import { useSettings } from '../../hooks/useSettings';
+import type { RootScreenProps } from '../../navigation/routes';
 import { RestoreFileStep, type PickedBackup } from './RestoreFileStep';
 import { RestorePreviewStep } from './RestorePreviewStep';
 import { RestoreResultStep } from './RestoreResultStep';

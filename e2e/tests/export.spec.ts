@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+import { parse } from 'csv-parse/sync';
+
+import { chooseBackupFile, downloadFile, openBackup, openExport } from '../fileActions';
+import { enterText, openPreview, press, test } from '../preview';
+
+test('Export downloads a CSV that holds the saved check-in', async ({ page }) => {
+  await openPreview(page, 'empty');
+  await press(page, 'Good');
+  await press(page, 'Next');
+  await press(page, 'Next');
+  await enterText(page, 'Note', '=Café, "quiet"\n🌿');
+  await press(page, 'Save');
+  await openExport(page);
+
+  const { name, bytes } = await downloadFile(page, 'Export');
+
+  expect(name).toBe('checkins-20270110.csv');
+  expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  expect(parse(bytes, { bom: true, columns: true, record_delimiter: '\r\n' })).toMatchObject([
+    { date: '2027-01-10', mood: '4', note: `'=Café, "quiet"\n🌿` },
+  ]);
+});
+
+test('a downloaded backup restores the same journal on a fresh install', async ({ page }) => {
+  await openPreview(page, 'sample');
+  await openBackup(page);
+  const { bytes } = await downloadFile(page, 'Back up');
+  const expectedBackup = JSON.parse(bytes.toString());
+  expect(expectedBackup.checkIns.length).toBeGreaterThan(100);
+
+  await openPreview(page, 'fresh');
+  await press(page, 'Restore backup');
+  await chooseBackupFile(page, bytes);
+  await press(page, 'Restore');
+  await press(page, 'Continue setup');
+  await press(page, 'Back');
+  await press(page, 'Skip setup');
+
+  await openBackup(page);
+  const secondFile = await downloadFile(page, 'Back up');
+  expect(JSON.parse(secondFile.bytes.toString())).toEqual({
+    ...expectedBackup,
+    createdAt: expect.any(String),
+  });
+});
