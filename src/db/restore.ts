@@ -3,7 +3,7 @@ import { getLocalDate } from '../domain/recordedTime';
 import { sanitizeLine } from '../domain/text';
 import { normalizeTriggerName } from '../domain/trigger';
 import type { Database } from '../services/database';
-import { insertRows, selectColumn, selectValue } from './bulk';
+import { insertRows, selectValue } from './bulk';
 import { getSearchText } from './checkIns';
 import { findMissingRecords, type MissingRecords } from './missingRecords';
 
@@ -17,12 +17,29 @@ function insertTriggers(database: Database, { triggers }: MissingRecords): void 
   }));
 }
 
-function insertCheckIns(database: Database, { checkIns, storedTriggerIds }: MissingRecords): void {
+/** The check-ins have consecutive rowIds from `firstRowId`. */
+function linkTriggers(database: Database, records: MissingRecords, firstRowId: number): void {
+  const checkInRowIds = new Map<string, number[]>();
+  records.storedTriggerIds.forEach((_, triggerId) => checkInRowIds.set(triggerId, []));
+  records.checkIns.forEach(({ triggerIds }, index) =>
+    triggerIds.forEach((triggerId) => checkInRowIds.get(triggerId)!.push(firstRowId + index)),
+  );
+  // OR IGNORE, because two triggers of one check-in can match the same stored trigger.
+  records.storedTriggerIds.forEach((storedTriggerId, triggerId) =>
+    database.runSync(
+      `INSERT OR IGNORE INTO checkInTriggers (checkInRowId, triggerRowId)
+       SELECT value, triggers.rowId FROM triggers CROSS JOIN json_each(?) WHERE triggers.id = ?`,
+      [JSON.stringify(checkInRowIds.get(triggerId)), storedTriggerId],
+    ),
+  );
+}
+
+function insertCheckIns(database: Database, missingRecords: MissingRecords): void {
   const firstRowId = selectValue<number>(
     database,
     'SELECT ifnull(max(rowId), 0) + 1 FROM checkIns',
   );
-  insertRows(database, 'checkIns', checkIns, (checkIn, index) => ({
+  insertRows(database, 'checkIns', missingRecords.checkIns, (checkIn, index) => ({
     rowId: firstRowId + index,
     id: checkIn.id,
     createdAt: checkIn.createdAt,
@@ -41,15 +58,7 @@ function insertCheckIns(database: Database, { checkIns, storedTriggerIds }: Miss
     searchText: getSearchText(checkIn),
   }));
 
-  const triggerRowIds = new Map(
-    selectColumn<[id: string, rowId: number]>(database, 'json_array(id, rowId)', 'triggers'),
-  );
-  const links = checkIns.flatMap(({ triggerIds }, index) => {
-    // Two triggers of the backup can match the same stored trigger.
-    const rowIds = new Set(triggerIds.map((id) => triggerRowIds.get(storedTriggerIds.get(id)!)!));
-    return [...rowIds].map((triggerRowId) => ({ checkInRowId: firstRowId + index, triggerRowId }));
-  });
-  insertRows(database, 'checkInTriggers', links, (link) => link);
+  linkTriggers(database, missingRecords, firstRowId);
 
   // With a receipt, a redelivery from the watch cannot overwrite the restored check-in.
   database.runSync(

@@ -154,6 +154,16 @@ describe('Restore', () => {
     expect(screen.getByText('Bring your journal back')).toBeOnTheScreen();
   });
 
+  test('keeps the preview when choosing another file is cancelled', async () => {
+    const { services } = await renderRestore();
+    await pickBackupFile(services, SAMPLE_TEXT);
+    services.fileTransfer.setPickedFile(null);
+
+    await pressAndWait('Choose another file');
+
+    expect(screen.getByText('Ready to restore')).toBeOnTheScreen();
+  });
+
   test('explains a truncated file, then accepts a whole one', async () => {
     const { services } = await renderRestore();
 

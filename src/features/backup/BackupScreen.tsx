@@ -71,8 +71,8 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
       title="Back up and restore"
       skyColor="moodTint4"
       artwork="archive-outline"
-      headline="Keep a copy of your journal"
-      message="It lives only on this phone. A backup file brings it back on a new one, or after a forgotten passcode."
+      headline="Keep a copy safe"
+      message="Your journal lives only on this phone. A backup file brings it back if you change phones or forget your passcode."
       footer={
         <>
           <BackupButton isEmpty={!hasRecords(counts)} />
@@ -86,13 +86,13 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
     >
       <Banner
         icon="lock-open-outline"
-        text="Anyone with the file can read it, even without your passcode. Keep it somewhere private."
+        text="Anyone with the file can read it, even without your passcode. Store it privately."
       />
       <ListCard>
         <ListRow
           icon="book-outline"
           title={formatCount(counts.checkIns, 'check-in')}
-          subtitle="With your triggers, checklist, reminders and resources."
+          subtitle="Plus your triggers, checklist, reminders and own resources."
         />
         <ListRow
           icon="time-outline"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { ListCard } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { Text } from '../../components/Text';
 import {
   COLLECTION_NAMES,
   RECORD_NOUNS,
@@ -22,18 +23,25 @@ const ICONS: Record<CollectionName, IconName> = {
 };
 
 /** Lists the records that a restore adds. */
-export function RecordCountList({ counts }: { counts: RecordCounts }): ReactNode {
+export function RecordCountList({
+  title,
+  counts,
+}: {
+  title: string;
+  counts: RecordCounts;
+}): ReactNode {
   const { formatCount } = useLocale();
   return (
-    <ListCard>
+    <Card className="gap-2 p-4">
+      <Text role="heading" variant="label" color="textSecondary">
+        {title}
+      </Text>
       {COLLECTION_NAMES.filter((name) => counts[name] > 0).map((name) => (
-        <ListRow
-          key={name}
-          icon={ICONS[name]}
-          title={formatCount(counts[name], RECORD_NOUNS[name])}
-          value={name === 'reminders' ? 'Switched off' : undefined}
-        />
+        <View key={name} className="flex-row items-center gap-3">
+          <Icon name={ICONS[name]} color="primary" />
+          <Text className="shrink">{formatCount(counts[name], RECORD_NOUNS[name])}</Text>
+        </View>
       ))}
-    </ListCard>
+    </Card>
   );
 }

@@ -1,23 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { IllustratedScreen } from '../../components/IllustratedScreen';
 import { ListRow } from '../../components/ListRow';
-import type { Backup } from '../../domain/backup';
-import { useBusyState } from '../../hooks/useBusyState';
-import { useServices } from '../../hooks/useServices';
-import { readBackup } from './readBackup';
-import { InvalidBackupError } from './validateBackup';
-
-export interface PickedBackup {
-  fileName: string;
-  backup: Backup;
-}
-
-const READ_FAILURE_MESSAGE = 'Couldn’t open the file. Save it to this phone, then try again.';
 
 const INTRODUCTION_CONTENT = {
   skyColor: 'moodTint4',
@@ -33,36 +20,18 @@ const FAILURE_CONTENT = {
   message: 'Nothing on this phone has changed.',
 } as const;
 
-export function RestoreFileStep({ onPick }: { onPick(picked: PickedBackup): void }): ReactNode {
-  const { fileTransfer } = useServices();
-  const { isBusy, runWhileBusy } = useBusyState();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+interface RestoreFileStepProps {
+  /** The reason why the last picked file was refused. */
+  errorMessage: string | null;
+  pickButton: ReactNode;
+}
 
-  async function pickBackup(): Promise<void> {
-    setErrorMessage(null);
-    try {
-      const pickedBackup = await fileTransfer.pickFile(async (file) => ({
-        fileName: file.name,
-        backup: await readBackup(file),
-      }));
-      if (pickedBackup) onPick(pickedBackup);
-    } catch (error) {
-      setErrorMessage(error instanceof InvalidBackupError ? error.message : READ_FAILURE_MESSAGE);
-    }
-  }
-
+export function RestoreFileStep({ errorMessage, pickButton }: RestoreFileStepProps): ReactNode {
   return (
     <IllustratedScreen
       title="Restore"
       {...(errorMessage ? FAILURE_CONTENT : INTRODUCTION_CONTENT)}
-      footer={
-        <Button
-          label={isBusy ? 'Checking the file…' : 'Choose a backup file'}
-          icon="folder-open-outline"
-          isBusy={isBusy}
-          onPress={() => runWhileBusy(pickBackup)}
-        />
-      }
+      footer={pickButton}
     >
       {errorMessage ? (
         <View accessible role="alert" aria-live="assertive">
@@ -73,17 +42,17 @@ export function RestoreFileStep({ onPick }: { onPick(picked: PickedBackup): void
           <ListRow
             icon="document-outline"
             title="Look for clearing-backup"
-            subtitle="Its name ends in the date and .json."
+            subtitle="The file’s name ends in .json."
           />
           <ListRow
             icon="eye-outline"
             title="You see what’s in it first"
-            subtitle="Nothing is added until you say so."
+            subtitle="Nothing is added before that."
           />
           <ListRow
             icon="shield-checkmark-outline"
             title="It only adds what’s missing"
-            subtitle="What’s on this phone is never changed or deleted."
+            subtitle="Nothing is changed or deleted."
           />
         </ListCard>
       )}

@@ -2,33 +2,32 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { FileSummary } from '../../components/FileSummary';
-import { NavigationHeader, SectionHeader } from '../../components/Headers';
-import { PageIntro } from '../../components/PageIntro';
-import { Screen } from '../../components/Screen';
+import { IllustratedScreen } from '../../components/IllustratedScreen';
 import { findMissingRecords } from '../../db/missingRecords';
 import { restoreRecords } from '../../db/restore';
-import { countRecords, hasRecords, type RecordCounts } from '../../domain/backup';
+import { countRecords, hasRecords, type Backup, type RecordCounts } from '../../domain/backup';
 import { useAnalytics } from '../../hooks/useAnalytics';
 import { useBusyState } from '../../hooks/useBusyState';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { RecordCountList } from './RecordCountList';
-import type { PickedBackup } from './RestoreFileStep';
 import { useFormatInstant } from './useFormatInstant';
 
-interface RestorePreviewStepProps extends PickedBackup {
+interface RestorePreviewStepProps {
+  fileName: string;
+  backup: Backup;
   /** Replaces the Restore button if the backup adds nothing. */
-  exitAction: { label: string; onPress(): void };
+  exitButton: ReactNode;
+  pickButton: ReactNode;
   onRestore(addedCounts: RecordCounts): void;
-  onChooseAnother(): void;
 }
 
 export function RestorePreviewStep({
   fileName,
   backup,
-  exitAction,
+  exitButton,
+  pickButton,
   onRestore,
-  onChooseAnother,
 }: RestorePreviewStepProps): ReactNode {
   const writeDatabase = useDatabaseWrite();
   const analytics = useAnalytics();
@@ -47,46 +46,40 @@ export function RestorePreviewStep({
     onRestore(addedCounts);
   }
 
+  const exitOrRestoreButton = hasMissingRecords ? (
+    <Button
+      label={isBusy ? 'Restoring…' : 'Restore'}
+      isBusy={isBusy}
+      onPress={() => runWhileBusy(restoreBackup)}
+    />
+  ) : (
+    exitButton
+  );
+
   return (
-    <Screen
-      header={<NavigationHeader title="Restore" />}
+    <IllustratedScreen
+      title="Restore"
+      skyColor="moodTint4"
+      artwork={hasMissingRecords ? 'download-outline' : 'checkmark'}
+      headline={hasMissingRecords ? 'Ready to restore' : 'Nothing to add'}
+      message={
+        hasMissingRecords
+          ? 'What’s on this phone stays as it is.'
+          : 'All of this backup is already here.'
+      }
       footer={
         <>
-          {hasMissingRecords ? (
-            <Button
-              label={isBusy ? 'Restoring…' : 'Restore'}
-              isBusy={isBusy}
-              onPress={() => runWhileBusy(restoreBackup)}
-            />
-          ) : (
-            <Button {...exitAction} />
-          )}
-          <Button label="Choose another file" variant="plain" onPress={onChooseAnother} />
+          {exitOrRestoreButton}
+          {pickButton}
         </>
       }
     >
-      {hasMissingRecords ? (
-        <PageIntro
-          title="Ready to restore"
-          message="What’s already on this phone stays as it is."
-        />
-      ) : (
-        <PageIntro
-          title="Nothing to add"
-          message="Everything in this backup is already on this phone."
-        />
-      )}
       <FileSummary
         icon="archive-outline"
         title={fileName}
         detail={`Made ${formatInstant(backup.createdAt)}`}
       />
-      {hasMissingRecords && (
-        <>
-          <SectionHeader title="Will be added" />
-          <RecordCountList counts={missingCounts} />
-        </>
-      )}
-    </Screen>
+      {hasMissingRecords && <RecordCountList title="Will be added" counts={missingCounts} />}
+    </IllustratedScreen>
   );
 }

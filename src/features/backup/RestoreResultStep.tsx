@@ -1,34 +1,33 @@
 import type { ReactNode } from 'react';
 
+import { MoodIcon } from '../../components/artwork/MoodIcon';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { NavigationHeader, SectionHeader } from '../../components/Headers';
-import { Screen } from '../../components/Screen';
+import { IllustratedScreen } from '../../components/IllustratedScreen';
 import type { RecordCounts } from '../../domain/backup';
 import { RecordCountList } from './RecordCountList';
 
 interface RestoreResultStepProps {
   addedCounts: RecordCounts;
-  exitAction: { label: string; onPress(): void };
+  exitButton: ReactNode;
 }
 
-export function RestoreResultStep({ addedCounts, exitAction }: RestoreResultStepProps): ReactNode {
+export function RestoreResultStep({ addedCounts, exitButton }: RestoreResultStepProps): ReactNode {
   return (
-    <Screen header={<NavigationHeader title="Restore" />} footer={<Button {...exitAction} />}>
-      <EmptyState
-        mood={5}
-        title="Your journal is back"
-        message="Everything in the backup is here."
-      />
+    <IllustratedScreen
+      title="Restore"
+      skyColor="moodTint5"
+      artwork={<MoodIcon mood={5} size={88} />}
+      headline="Your journal is back"
+      message="All of the backup is here now."
+      footer={exitButton}
+    >
       {addedCounts.reminders > 0 && (
         <Banner
           icon="notifications-off-outline"
-          text="Restored reminders are switched off. Turn on the ones you want in Settings and Self-Care."
+          text="Restored reminders are switched off. Turn them on in Settings, or in each task."
         />
       )}
-      <SectionHeader title="Added" />
-      <RecordCountList counts={addedCounts} />
-    </Screen>
+      <RecordCountList title="Added" counts={addedCounts} />
+    </IllustratedScreen>
   );
 }

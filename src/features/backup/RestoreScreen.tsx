@@ -1,44 +1,81 @@
 import { useState, type ReactNode } from 'react';
 
-import type { RecordCounts } from '../../domain/backup';
+import { Button } from '../../components/Button';
+import type { Backup, RecordCounts } from '../../domain/backup';
+import { useBusyState } from '../../hooks/useBusyState';
+import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
-import { RestoreFileStep, type PickedBackup } from './RestoreFileStep';
+import type { FileTransfer } from '../../services/fileTransfer';
+import { readBackup } from './readBackup';
+import { RestoreFileStep } from './RestoreFileStep';
 import { RestorePreviewStep } from './RestorePreviewStep';
 import { RestoreResultStep } from './RestoreResultStep';
+import { InvalidBackupError } from './validateBackup';
 
 type RestoreStep =
-  | { name: 'file' }
-  | { name: 'preview'; pickedBackup: PickedBackup }
+  | { name: 'file'; errorMessage: string | null }
+  | { name: 'preview'; fileName: string; backup: Backup }
   | { name: 'result'; addedCounts: RecordCounts };
 
-export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): ReactNode {
-  const { isOnboardingDone } = useSettings();
-  const [step, setStep] = useState<RestoreStep>({ name: 'file' });
+const READ_FAILURE_MESSAGE = 'Couldn’t open the file. Save it to this phone, then try again.';
 
-  function leaveScreen(): void {
-    if (isOnboardingDone) navigation.popTo('Tabs');
-    // A backup holds no permissions or passcode, so the setup steps still apply.
-    else navigation.replace('HealthRequest');
+/** Resolves to the step that the picked file leads to, or to null if the user cancels. */
+async function pickBackup(fileTransfer: FileTransfer): Promise<RestoreStep | null> {
+  try {
+    return await fileTransfer.pickFile<RestoreStep>(async (file) => ({
+      name: 'preview',
+      fileName: file.name,
+      backup: await readBackup(file),
+    }));
+  } catch (error) {
+    const errorMessage = error instanceof InvalidBackupError ? error.message : READ_FAILURE_MESSAGE;
+    return { name: 'file', errorMessage };
+  }
+}
+
+export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): ReactNode {
+  const { fileTransfer } = useServices();
+  const { isOnboardingDone } = useSettings();
+  const { isBusy, runWhileBusy } = useBusyState();
+  const [step, setStep] = useState<RestoreStep>({ name: 'file', errorMessage: null });
+
+  async function chooseFile(): Promise<void> {
+    const nextStep = await pickBackup(fileTransfer);
+    if (nextStep) setStep(nextStep);
   }
 
-  const exitAction = { label: isOnboardingDone ? 'Done' : 'Continue setup', onPress: leaveScreen };
+  const isFirstStep = step.name === 'file';
+  const pickLabel = isFirstStep ? 'Choose a backup file' : 'Choose another file';
+  const pickButton = (
+    <Button
+      label={isBusy ? 'Checking the file…' : pickLabel}
+      variant={isFirstStep ? 'primary' : 'plain'}
+      isBusy={isBusy}
+      onPress={() => runWhileBusy(chooseFile)}
+    />
+  );
+  // A backup holds no permissions or passcode, so onboarding's setup steps still apply.
+  const exitButton = isOnboardingDone ? (
+    <Button label="Done" onPress={() => navigation.popTo('Tabs')} />
+  ) : (
+    <Button label="Continue setup" onPress={() => navigation.replace('HealthRequest')} />
+  );
 
   switch (step.name) {
     case 'file':
-      return (
-        <RestoreFileStep onPick={(pickedBackup) => setStep({ name: 'preview', pickedBackup })} />
-      );
+      return <RestoreFileStep errorMessage={step.errorMessage} pickButton={pickButton} />;
     case 'preview':
       return (
         <RestorePreviewStep
-          {...step.pickedBackup}
-          exitAction={exitAction}
+          fileName={step.fileName}
+          backup={step.backup}
+          exitButton={exitButton}
+          pickButton={pickButton}
           onRestore={(addedCounts) => setStep({ name: 'result', addedCounts })}
-          onChooseAnother={() => setStep({ name: 'file' })}
         />
       );
     case 'result':
-      return <RestoreResultStep addedCounts={step.addedCounts} exitAction={exitAction} />;
+      return <RestoreResultStep addedCounts={step.addedCounts} exitButton={exitButton} />;
   }
 }

@@ -14,7 +14,7 @@ const TIME_PATTERN = String.raw`([01]\d|2[0-3]):[0-5]\d`;
 const LOCAL_DATE = new RegExp(`^${DATE_PATTERN}$`);
 const LOCAL_TIME = new RegExp(`^${TIME_PATTERN}$`);
 const TIMESTAMP = new RegExp(
-  String.raw`^${DATE_PATTERN}T${TIME_PATTERN}:[0-5]\d(\.\d{1,9})?(Z|[+-]${TIME_PATTERN})$`,
+  String.raw`^${DATE_PATTERN}[T ]${TIME_PATTERN}:[0-5]\d(\.\d{1,9})?(Z|[+-]${TIME_PATTERN})$`,
 );
 const CANONICAL_TIMESTAMP_LENGTH = '2027-01-10T20:00:00.000Z'.length;
 const SHORTEST_MONTH_DAY_COUNT = 28;
@@ -97,6 +97,8 @@ export const timestampSchema = v.pipe(
     'must be a real date and time, like 2027-01-31T20:30:00.000Z',
   ),
   v.transform((text) =>
-    text.length === CANONICAL_TIMESTAMP_LENGTH ? text : new Date(text).toISOString(),
+    text.length === CANONICAL_TIMESTAMP_LENGTH && text.includes('T')
+      ? text
+      : new Date(text.replace(' ', 'T')).toISOString(),
   ),
 );

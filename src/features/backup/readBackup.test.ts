@@ -29,6 +29,7 @@ describe('a file that was saved again', () => {
     ['escaped characters', sampleText.replaceAll('é', '\\u00e9')],
     ['no null members', JSON.stringify(createSampleBackup(), (_, value) => value ?? undefined)],
     ['no milliseconds', sampleText.replaceAll('.000Z', 'Z')],
+    ['a space before each time', sampleText.replace(/(?<=\d)T/g, ' ')],
     ['UTC offsets', sampleText.replaceAll('T16:00:00.000Z', 'T08:00:00-08:00')],
     ['an unknown member', JSON.stringify({ ...createSampleBackup(), comment: 'mine' })],
   ])('reads the same with %s', async (_, text) => {
