@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const SPECIAL_CHARACTERS = [...'=+-@\t\r\n",;\'\\ \u0001\u2028\ufeffé🌿'];
 

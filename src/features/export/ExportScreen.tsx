@@ -1,15 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { DateTimeRow } from '../../components/DateTimeRow';
 import { FileSummary } from '../../components/FileSummary';
-import { NavigationHeader, PageTitle } from '../../components/Headers';
+import { NavigationHeader } from '../../components/Headers';
 import { SwitchRow } from '../../components/ListRow';
+import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
 import { countExportRows, getJournalRange } from '../../db/exportRows';
 import { showErrorToast } from '../../hooks/toasts';
 import { useAnalytics } from '../../hooks/useAnalytics';
@@ -76,12 +75,10 @@ export function ExportScreen(): ReactNode {
       header={<NavigationHeader title="Export" />}
       footer={<ExportButton options={{ range, includesNotes, includesPlaces }} isEmpty={isEmpty} />}
     >
-      <View className="mb-1 gap-1.5">
-        <PageTitle title={'Share with someone you\u00a0trust'} />
-        <Text color="textSecondary">
-          A spreadsheet of your check-ins, ready for a therapist or doctor.
-        </Text>
-      </View>
+      <PageIntro
+        title={'Share with someone you\u00a0trust'}
+        message="A spreadsheet of your check-ins, ready for a therapist or doctor."
+      />
       <SegmentedControl<RangePreset>
         label="Date range"
         options={RANGE_PRESETS}
