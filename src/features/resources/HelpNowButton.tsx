@@ -18,7 +18,7 @@ function CrisisLines({ initialRegionCode }: { initialRegionCode: string | null }
     <View className="gap-3">
       <EmergencyBanner region={region} />
       <SectionHeader
-        title="Talk to someone now"
+        title="Crisis lines"
         trailing={<RegionPicker regionCode={regionCode} onChange={setRegionCode} />}
       />
       <ListCard>
