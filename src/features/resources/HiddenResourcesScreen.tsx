@@ -4,8 +4,9 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { NavigationHeader, SectionHeader } from '../../components/Headers';
-import { RowButton } from '../../components/RowButton';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { unhideResource } from '../../db/resources';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -20,9 +21,10 @@ function HiddenResourceRow({ resource }: { resource: BundledResource }): ReactNo
     <ResourceRow
       resource={resource}
       trailing={
-        <RowButton
+        <IconButton
           label={`Show ${resource.title}, ${formatAction(resource)}`}
-          text="Show"
+          icon="eye-outline"
+          variant="tinted"
           onPress={() => writeDatabase((database) => unhideResource(database, resource.id))}
         />
       }
@@ -46,7 +48,11 @@ export function HiddenResourcesScreen({
           </ListCard>
         </Fragment>
       ))}
-      {hiddenGroups.length === 0 && (
+      {hiddenGroups.length > 0 ? (
+        <Text variant="caption" color="textSecondary" className="px-1">
+          Tap the eye to put a resource back in its list.
+        </Text>
+      ) : (
         <EmptyState title="Nothing is hidden" message="Every resource is back in its list.">
           <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
         </EmptyState>

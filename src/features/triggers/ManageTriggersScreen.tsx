@@ -52,7 +52,7 @@ export function ManageTriggersScreen(): ReactNode {
       <TriggerSection title="Your triggers" triggers={activeTriggers} />
       <TriggerSection
         title="Archived"
-        caption="Archived triggers stay on past check-ins, and aren’t offered for new ones."
+        caption="Archived triggers stay on past check-ins, and aren’t offered for new ones. Tap the arrow to restore one."
         triggers={archivedTriggers}
       />
     </Screen>

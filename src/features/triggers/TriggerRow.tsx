@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { RowButton } from '../../components/RowButton';
 import { deleteTrigger, restoreTrigger } from '../../db/triggers';
 import type { Trigger } from '../../domain/trigger';
 import { showSuccessToast } from '../../hooks/toasts';
@@ -74,7 +73,14 @@ function RestoreButton({ trigger }: { trigger: Trigger }): ReactNode {
     if (isRestored) showSuccessToast('Trigger restored');
   }
 
-  return <RowButton label={`Restore ${trigger.name}`} text="Restore" onPress={restoreWithToast} />;
+  return (
+    <IconButton
+      label={`Restore ${trigger.name}`}
+      icon="arrow-undo-outline"
+      variant="tinted"
+      onPress={restoreWithToast}
+    />
+  );
 }
 
 export function TriggerRow({ trigger }: { trigger: Trigger }): ReactNode {
