@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
 import { durations } from '../theme/motion';
 import { Overlay } from './Overlay';
@@ -26,10 +27,10 @@ function SheetPanel({ title, message, artwork, footer, onClose, children }: Shee
   const padding = useEdgePadding();
   const progress = useSharedValue(0);
   useBackButton(onClose);
+  useAnnouncement(title);
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.medium }));
   }, [progress]);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -50,7 +51,8 @@ export function TextField({
             aria-label={label}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.mood4}
+            // Android draws this color opaque, and takes a translucent one from the app's theme.
+            selectionColor={Platform.OS === 'ios' ? colors.mood4 : undefined}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
@@ -68,8 +70,9 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger" className="px-1">
+    <Text role="alert" variant="caption" color="danger" className="px-1">
       {message}
     </Text>
   );

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MAX_SLEEP_HOURS, SLEEP_STEP_HOURS } from '../../domain/checkIn';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocale } from '../../hooks/useLocale';
 import { useSettings } from '../../hooks/useSettings';
 import { useDraft, useDraftStore } from './draftStore';
@@ -18,7 +19,8 @@ interface SleepStepperProps {
 }
 
 function SleepStepper({ sleepHours, onChange }: SleepStepperProps): ReactNode {
-  const { formatNumber } = useLocale();
+  const hoursText = useLocale().formatNumber(sleepHours);
+  useAnnouncement(`${hoursText} hours`);
   return (
     <View className="flex-row flex-wrap items-center justify-end">
       <Touchable
@@ -42,8 +44,8 @@ function SleepStepper({ sleepHours, onChange }: SleepStepperProps): ReactNode {
           isDisabled={sleepHours === 0}
           onPress={() => onChange(sleepHours - SLEEP_STEP_HOURS)}
         />
-        <Text aria-live="polite" variant="bodyStrong" className="min-w-15 px-1.5 text-center">
-          {`${formatNumber(sleepHours)} h`}
+        <Text variant="bodyStrong" className="min-w-15 px-1.5 text-center">
+          {`${hoursText} h`}
         </Text>
         <IconButton
           label="More sleep"
