@@ -32,6 +32,12 @@ test.each([
   expect(resolveWallClock(date, time, timeZone).createdAt).toBe(expectedInstant);
 });
 
+test('a midnight that DST skips stays on its date', () => {
+  const time = resolveWallClock('2026-09-06', '00:00', 'America/Santiago');
+
+  expect([getLocalDate(time), getLocalTime(time)]).toEqual(['2026-09-06', '01:00']);
+});
+
 test('moving a time that was recorded in another zone keeps its offset', () => {
   const time = { createdAt: '2026-05-26T12:30:00.000Z', timeZoneOffsetMinutes: 720 };
 

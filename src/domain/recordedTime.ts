@@ -13,6 +13,9 @@ export interface RecordedTime {
   timeZoneOffsetMinutes: number;
 }
 
+export const MIN_UTC_OFFSET_MINUTES = -720;
+export const MAX_UTC_OFFSET_MINUTES = 840;
+
 const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
 
 function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
@@ -79,7 +82,9 @@ export function resolveWallClock(
   // The offset depends on the instant, so a second pass corrects an estimate near a DST change.
   const estimatedOffset = getOffsetMinutes(toInstant(localDate, localTime, 0), timeZone);
   const offset = getOffsetMinutes(toInstant(localDate, localTime, estimatedOffset), timeZone);
-  return toRecordedTime(toInstant(localDate, localTime, offset), timeZone);
+  // The two differ only for a time that DST skips. The smaller offset moves it forward.
+  const finalOffset = getOffsetMinutes(toInstant(localDate, localTime, offset), timeZone);
+  return toRecordedTime(toInstant(localDate, localTime, Math.min(offset, finalOffset)), timeZone);
 }
 
 /** Moves `time` to another wall-clock time. A time recorded outside `timeZone` keeps its offset. */

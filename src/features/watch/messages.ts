@@ -1,13 +1,11 @@
 import * as v from 'valibot';
 
 import { MOODS } from '../../domain/mood';
+import { MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES } from '../../domain/recordedTime';
 import type { Trigger } from '../../domain/trigger';
 import { createNumberSchema, timestampSchema } from '../backup/fieldSchemas';
 
 // docs/watch.md defines these messages.
-
-const MIN_UTC_OFFSET_MINUTES = -720;
-const MAX_UTC_OFFSET_MINUTES = 840;
 
 const envelopeSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({ checkInId: v.string() }));
 
