@@ -81,7 +81,7 @@ describe('scheduling', () => {
 
     expect(library.scheduleNotificationAsync.mock.calls[0]![0].content).toEqual({
       title: 'One small thing',
-      body: 'There’s something on your list for now.',
+      body: 'Time for something on your list.',
       sound: true,
       data: { kind: 'task' },
     });

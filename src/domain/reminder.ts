@@ -10,7 +10,7 @@ export type ReminderKind = 'checkin' | 'task';
 /** Fixed text, because it shows on the lock screen and Android stores it unencrypted. */
 export const NOTIFICATION_TEXTS: Record<ReminderKind, { title: string; body: string }> = {
   checkin: { title: 'A moment for you', body: 'Time for a quick check-in.' },
-  task: { title: 'One small thing', body: 'There’s something on your list for now.' },
+  task: { title: 'One small thing', body: 'Time for something on your list.' },
 };
 
 /** The fields of a reminder that the user sets. */

@@ -5,7 +5,7 @@ import { openTab, pickDateTime, press } from '../actions';
 import { listSchedule, renderWithPermission, seedNotifications, seedReminder } from '../reminders';
 import { renderApp } from '../renderApp';
 
-const DENIED_TEXT = 'Reminders stay off until you allow notifications for Clearing.';
+const DENIED_TEXT = 'Notifications are off for Clearing, so reminders stay off.';
 const EVENING_SWITCH = /^8:30\sPM, Every day/;
 
 async function addReminder(time: string) {

@@ -101,7 +101,7 @@ describe('without permission', () => {
 
   test('the editor says so, and saves the reminder off', async () => {
     const { database } = await refusePrompt();
-    expect(screen.getByText(/^Reminders stay off/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
     expect(getSwitch()).not.toBeChecked();
 
     await press('Save');

@@ -13,7 +13,7 @@ export function PermissionBanner({ hasReminder }: { hasReminder: boolean }): Rea
   return (
     <Banner
       icon="notifications-off-outline"
-      text="Reminders stay off until you allow notifications for Clearing."
+      text="Notifications are off for Clearing, so reminders stay off."
       action={
         isDenied
           ? { label: 'Open system settings', onPress: openSystemSettings }

@@ -76,7 +76,7 @@ export function ReminderEditorScreen({ route }: RootScreenProps<'ReminderEditor'
       onSave={saveReminder}
       deletion={isNew ? undefined : deletion}
     >
-      <PageIntro title="When suits you?" message="It’s only a nudge, and it’s fine to skip it." />
+      <PageIntro title="When suits you?" message="It’s only a nudge. Skipping is fine." />
       <PermissionBanner hasReminder={!isNew} />
       <ListCard>
         <DateTimeRow

@@ -23,18 +23,19 @@ export function ProgressCard(progress: ChecklistProgress): ReactNode {
   return (
     <Card>
       <Sky color={isAllCompleted ? 'moodTint5' : 'moodTint4'} />
-      <View className="flex-row flex-wrap items-center gap-3 px-4.5 pt-4">
+      {/* Tall enough for a two-line title, so that checking a task does not shift the list. */}
+      <View className="min-h-20.5 flex-row flex-wrap content-center items-center gap-3 px-4.5 pt-3">
         <View accessible role="img" aria-label={`${completedCount} of ${totalCount} done`}>
           <ProgressRing {...progress} size={60} />
         </View>
         <View className="shrink grow basis-[10rem]">
           <Text variant="title">{getTitle(progress)}</Text>
           <Text variant="caption" color="textSecondary">
-            {isAllCompleted ? 'You looked after yourself.' : 'Your list starts fresh each day.'}
+            {isAllCompleted ? 'You looked after yourself.' : 'A fresh start each day.'}
           </Text>
         </View>
       </View>
-      <Landscape className="-mt-6" />
+      <Landscape className="-mt-5" />
     </Card>
   );
 }

@@ -13,7 +13,7 @@ export function TaskEditorScreen({ route }: RootScreenProps<'TaskEditor'>): Reac
   const deletion = {
     label: 'Delete task',
     question: 'Delete this task?',
-    message: 'It will leave your list, along with any reminder.',
+    message: 'Any reminder for it will stop too.',
     onDelete: form.removeTask,
   };
   return (
@@ -26,7 +26,7 @@ export function TaskEditorScreen({ route }: RootScreenProps<'TaskEditor'>): Reac
       {/* Multiline, so that a long title wraps. Return closes the keyboard. */}
       <TextField
         label="Title"
-        placeholder="Something that helps, however small"
+        placeholder="Something small that helps"
         value={form.title}
         onChangeText={form.setTitle}
         error={form.titleError}
