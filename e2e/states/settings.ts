@@ -23,7 +23,7 @@ async function openNewPasscodePrompt(page: Page) {
 async function enableBiometrics(page: Page) {
   await unlockAndOpenSetting(page, 'Passcode');
   await changeServices(page, ({ biometrics }) => (biometrics.state.isMatch = true));
-  await press(page, 'Unlock with Touch ID', 'switch');
+  await press(page, 'Use Touch ID', 'switch');
   await changeServices(page, ({ biometrics }) => (biometrics.state.isMatch = false));
 }
 

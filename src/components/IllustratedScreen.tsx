@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useScreenSize } from '../hooks/useScreenSize';
 import type { ColorToken } from '../theme/colors';
 import { Landscape } from './artwork/Landscape';
 import { NavigationHeader } from './Headers';
@@ -19,7 +20,22 @@ interface IllustratedScreenProps {
   children: ReactNode;
 }
 
-/** A pushed screen that explains one topic below a landscape. */
+function Hero({ artwork }: Pick<IllustratedScreenProps, 'artwork'>): ReactNode {
+  return (
+    <View className="items-center pt-1">
+      {typeof artwork === 'string' ? (
+        <View className="h-18 w-18 items-center justify-center rounded-full bg-surface">
+          <Icon name={artwork} size={34} color="primary" />
+        </View>
+      ) : (
+        artwork
+      )}
+      <Landscape className="-mt-7" />
+    </View>
+  );
+}
+
+/** A pushed screen that explains one topic, below a landscape if the height allows. */
 export function IllustratedScreen({
   title,
   skyColor,
@@ -29,22 +45,12 @@ export function IllustratedScreen({
   footer,
   children,
 }: IllustratedScreenProps): ReactNode {
+  const { isShort } = useScreenSize();
   return (
     <Screen
       header={<NavigationHeader title={title} />}
       skyColor={skyColor}
-      hero={
-        <View className="items-center pt-1">
-          {typeof artwork === 'string' ? (
-            <View className="h-18 w-18 items-center justify-center rounded-full bg-surface">
-              <Icon name={artwork} size={34} color="primary" />
-            </View>
-          ) : (
-            artwork
-          )}
-          <Landscape className="-mt-7" />
-        </View>
-      }
+      hero={!isShort && <Hero artwork={artwork} />}
       footer={footer}
     >
       <View className="my-1 gap-1.5">

@@ -71,20 +71,27 @@ test('cancels the scheduled notifications', async () => {
   await openTab('Settings');
   await press('Add reminder');
   await press('Save');
-  expect(services.notifier.state.scheduledReminders).toHaveLength(1);
+  expect(services.notifier.state.pendingNotifications).toHaveLength(1);
 
   await confirmDeletion();
 
-  expect(services.notifier.state.scheduledReminders).toEqual([]);
+  expect(services.notifier.state.pendingNotifications).toEqual([]);
 });
 
-test('deletes the cached files', async () => {
-  const { services } = await renderApp();
-  const deleteAllFiles = jest.spyOn(services.fileTransfer, 'deleteAllFiles');
+test('leaves no export or backup in the cache', async () => {
+  const { services } = await renderApp({ checkIns });
+  await openTab('Settings');
+  await press('Export');
+  await press('Export');
+  await press('Back');
+  await press('Back up and restore');
+  await press('Back up');
+  await press('Back');
+  expect(services.fileTransfer.state.cachedFileNames).toHaveLength(2);
 
   await confirmDeletion();
 
-  expect(deleteAllFiles).toHaveBeenCalledTimes(1);
+  expect(services.fileTransfer.state.cachedFileNames).toEqual([]);
 });
 
 test('sends later events under a new install id', async () => {

@@ -132,11 +132,12 @@ describe('attempt limit', () => {
     expect(getSettings(database).failedAttemptCount).toBe(1);
   });
 
-  test('explains during the lockout that a passcode cannot be recovered', async () => {
+  test('keeps the note on a forgotten passcode open when the lockout ends', async () => {
     await renderLockedApp();
     await enterWrongPasscodes(5);
 
     await press('Forgot it?');
+    await advanceTime(30_000);
 
     expect(screen.getByText(/Reinstalling Clearing removes the passcode/)).toBeOnTheScreen();
   });

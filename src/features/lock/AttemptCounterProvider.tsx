@@ -13,6 +13,7 @@ import {
   addFailedAttempt,
   advanceCountdown,
   COUNTDOWN_INTERVAL_MS,
+  MAX_FAILED_ATTEMPTS,
   NO_ATTEMPTS,
   restoreAttempts,
   type Attempts,
@@ -25,6 +26,7 @@ import type { Database } from '../../services/database';
 interface AttemptCounter {
   /** The rest of the lockout, or 0 while input is accepted. */
   remainingSeconds: number;
+  hasReachedLimit: boolean;
   /** Returns the number of consecutive failures. */
   recordFailure(): number;
   recordSuccess(): void;
@@ -66,6 +68,7 @@ export function AttemptCounterProvider({ children }: PropsWithChildren): ReactNo
 
   const counter: AttemptCounter = {
     remainingSeconds: Math.ceil(attempts.remainingMs / 1000),
+    hasReachedLimit: attempts.failedAttemptCount >= MAX_FAILED_ATTEMPTS,
     recordFailure() {
       const nextAttempts = addFailedAttempt(attempts, clock.getNow());
       // Before the result is shown, so that quitting the app cannot discard the attempt.

@@ -47,6 +47,8 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const { isLockEnabled } = useSettings();
   const [isAuthenticated, setIsAuthenticated] = useState(!isLockEnabled);
   const [isActive, setIsActive] = useState(true);
+  // As the lock screen's key, it also discards a passcode recovery that was left unfinished.
+  const [timeoutCount, setTimeoutCount] = useState(0);
   const backgroundedAt = useRef<Date | null>(null);
   useScreenProtection(isLockEnabled);
 
@@ -56,6 +58,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
     if (state !== 'active' || !backgroundedAt.current) return;
     if (isLockEnabled && hasBackgroundTimedOut(backgroundedAt.current, clock.getNow())) {
       setIsAuthenticated(false);
+      setTimeoutCount((count) => count + 1);
     }
     backgroundedAt.current = null;
   });
@@ -73,7 +76,11 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
 
   return (
     <AttemptCounterProvider>
-      {isLocked ? <LockScreen onUnlock={() => setIsAuthenticated(true)} /> : children}
+      {isLocked ? (
+        <LockScreen key={timeoutCount} onUnlock={() => setIsAuthenticated(true)} />
+      ) : (
+        children
+      )}
       {isCovered && <PrivacyCover />}
     </AttemptCounterProvider>
   );

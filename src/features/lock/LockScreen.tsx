@@ -17,8 +17,7 @@ interface UnlockPromptProps {
 function UnlockPrompt({ biometricMethod, onUnlock }: UnlockPromptProps): ReactNode {
   const { lifecycle } = useServices();
   const { regionCode } = useSettings();
-  const { remainingSeconds, recordSuccess } = useAttemptCounter();
-  const isLockedOut = remainingSeconds > 0;
+  const { remainingSeconds, hasReachedLimit, recordSuccess } = useAttemptCounter();
 
   async function unlockWithBiometrics(): Promise<void> {
     if (!(await biometricMethod?.authenticate())) return;
@@ -31,7 +30,7 @@ function UnlockPrompt({ biometricMethod, onUnlock }: UnlockPromptProps): ReactNo
   const promptOnce = useEffectEvent(() => {
     if (hasPrompted.current || lifecycle.getState() !== 'active') return;
     hasPrompted.current = true;
-    if (!isLockedOut) unlockWithBiometrics();
+    if (remainingSeconds === 0) unlockWithBiometrics();
   });
   const hasBiometrics = biometricMethod !== null;
   useEffect(() => {
@@ -47,7 +46,7 @@ function UnlockPrompt({ biometricMethod, onUnlock }: UnlockPromptProps): ReactNo
       footer={
         <>
           <HelpNowButton regionCode={regionCode} />
-          {isLockedOut && <ForgotPasscodeButton />}
+          {hasReachedLimit && <ForgotPasscodeButton />}
         </>
       }
       onVerified={onUnlock}

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { showErrorToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 import { ErrorScreen } from '../startup/ErrorScreen';
+import { StartAgainButton } from '../startup/StartAgainButton';
 import { useAttemptCounter } from './AttemptCounterProvider';
 import { NewPasscodePrompt } from './NewPasscodePrompt';
 import type { BiometricMethod } from './useBiometricMethod';
@@ -25,7 +25,7 @@ export function MissingPasscodeScreen({
   const { passcodeStore } = useServices();
   const { recordSuccess } = useAttemptCounter();
   const deleteAllData = useDeleteAllData();
-  const [step, setStep] = useState<'choosing' | 'confirmingErase' | 'newPasscode'>('choosing');
+  const [isAuthenticated, setIsAuthenticated] = useState(false);
 
   async function retryReading(): Promise<void> {
     const hash = await passcodeStore.readHash().catch(() => null);
@@ -36,15 +36,14 @@ export function MissingPasscodeScreen({
   async function recoverWithBiometrics(): Promise<void> {
     if (!(await biometricMethod?.authenticate())) return;
     recordSuccess();
-    setStep('newPasscode');
+    setIsAuthenticated(true);
   }
 
   async function eraseJournal(): Promise<void> {
-    setStep('choosing');
     if (await deleteAllData()) recordSuccess();
   }
 
-  if (step === 'newPasscode') return <NewPasscodePrompt onSaved={onUnlock} />;
+  if (isAuthenticated) return <NewPasscodePrompt onSaved={onUnlock} />;
   return (
     <ErrorScreen
       title="Your passcode is missing"
@@ -59,20 +58,7 @@ export function MissingPasscodeScreen({
           onPress={recoverWithBiometrics}
         />
       )}
-      <Button
-        label="Start again empty"
-        variant="plain"
-        onPress={() => setStep('confirmingErase')}
-      />
-      {step === 'confirmingErase' && (
-        <ConfirmationSheet
-          title="Erase your journal?"
-          message="Every check-in on this phone will be erased for good. Only a backup file can bring them back."
-          confirmLabel="Erase and start again"
-          onConfirm={eraseJournal}
-          onCancel={() => setStep('choosing')}
-        />
-      )}
+      <StartAgainButton onConfirm={eraseJournal} />
     </ErrorScreen>
   );
 }

@@ -12,9 +12,6 @@ import { useServices } from '../../hooks/useServices';
 import { Keypad, type IconKeyAction } from './Keypad';
 import { PasscodeDots } from './PasscodeDots';
 
-/** Below this height the keys shrink and the landscape is left out, so that nothing scrolls. */
-const MIN_FULL_LAYOUT_HEIGHT = 780;
-
 export interface PasscodePromptProps {
   title: string;
   hint?: string;
@@ -39,7 +36,7 @@ export function PasscodePrompt({
 }: PasscodePromptProps): ReactNode {
   const { haptics } = useServices();
   const padding = useEdgePadding();
-  const isCompact = useScreenSize().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isCompact = useScreenSize().isShort;
   const [digits, setDigits] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isSubmitting = digits.length === PASSCODE_LENGTH;

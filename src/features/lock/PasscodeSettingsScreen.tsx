@@ -4,13 +4,20 @@ import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { IllustratedScreen } from '../../components/IllustratedScreen';
 import { ListRow, SwitchRow } from '../../components/ListRow';
+import { useServices } from '../../hooks/useServices';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useBiometricMethod } from './useBiometricMethod';
 
+const PROTECTION_NOTES = {
+  ios: 'It also hides your journal in the app switcher.',
+  android: 'It also hides your journal in recent apps and screenshots.',
+};
+
 export function PasscodeSettingsScreen({
   navigation,
 }: RootScreenProps<'PasscodeSettings'>): ReactNode {
+  const { appInfo } = useServices();
   const { isLockEnabled, isBiometricsEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
   const biometricMethod = useBiometricMethod();
@@ -26,8 +33,8 @@ export function PasscodeSettingsScreen({
       title="Passcode"
       skyColor="moodTint1"
       artwork={isLockEnabled ? 'lock-closed-outline' : 'lock-open-outline'}
-      headline="For your eyes only"
-      message="A passcode is asked for when you open Clearing, or return after a minute away. It also hides your journal in the app switcher."
+      headline="A passcode keeps it yours"
+      message={`Clearing asks for it when you open the app, or return after a minute away. ${PROTECTION_NOTES[appInfo.platform]}`}
     >
       <ListCard>
         <SwitchRow

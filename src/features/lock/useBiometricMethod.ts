@@ -8,7 +8,7 @@ import type { BiometricType } from '../../services/biometrics';
 
 const NAMES = {
   ios: { face: 'Face ID', fingerprint: 'Touch ID' },
-  android: { face: 'your face', fingerprint: 'your fingerprint' },
+  android: { face: 'face unlock', fingerprint: 'fingerprint' },
 };
 
 const ICONS = { face: 'scan-outline', fingerprint: 'finger-print-outline' } as const;
@@ -31,7 +31,7 @@ export function useBiometricMethod(): BiometricMethod | null {
   if (!type) return null;
   const name = NAMES[appInfo.platform][type];
   return {
-    label: `Unlock with ${name}`,
+    label: `Use ${name}`,
     icon: ICONS[type],
     authenticate: () =>
       biometrics.authenticate().catch(() => {

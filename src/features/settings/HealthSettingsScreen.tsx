@@ -8,7 +8,7 @@ import { showErrorToast } from '../../hooks/toasts';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import type { HealthStatus } from '../../services/health';
-import { PERMISSION_LABELS } from './permissionLabels';
+import { STATUS_ROWS } from './statusRows';
 
 const EXPLANATIONS: Record<HealthStatus | 'unknown', string> = {
   undetermined: 'Check-ins are saved without steps.',
@@ -48,12 +48,7 @@ export function HealthSettingsScreen(): ReactNode {
       footer={status !== 'unavailable' && action}
     >
       <ListCard>
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={PERMISSION_LABELS[status]}
-          subtitle={EXPLANATIONS[status]}
-          isTitleStrong
-        />
+        <ListRow {...STATUS_ROWS[status]} subtitle={EXPLANATIONS[status]} isTitleStrong />
       </ListCard>
     </IllustratedScreen>
   );

@@ -9,7 +9,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import type { PermissionStatus } from '../../services/permission';
-import { PERMISSION_LABELS } from './permissionLabels';
+import { STATUS_ROWS } from './statusRows';
 
 const EXPLANATIONS: Record<PermissionStatus | 'unknown', string> = {
   undetermined: 'Check-ins are saved without a place.',
@@ -46,12 +46,7 @@ export function LocationSettingsScreen(): ReactNode {
       }
     >
       <ListCard>
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={PERMISSION_LABELS[status]}
-          subtitle={EXPLANATIONS[status]}
-          isTitleStrong
-        />
+        <ListRow {...STATUS_ROWS[status]} subtitle={EXPLANATIONS[status]} isTitleStrong />
         {status === 'granted' && (
           <SwitchRow
             icon="map-outline"

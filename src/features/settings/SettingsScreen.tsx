@@ -12,7 +12,7 @@ import { usePermissionStatus } from '../../hooks/usePermissionStatus';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { ReminderSection } from '../reminders/ReminderSection';
-import { PERMISSION_LABELS } from './permissionLabels';
+import { STATUS_ROWS } from './statusRows';
 
 function PrivacyCard(): ReactNode {
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ function PrivacyCard(): ReactNode {
 
   function describeLocation(): string | undefined {
     if (locationStatus === 'granted') return isLocationEnabled ? 'On' : 'Off';
-    return locationStatus ? PERMISSION_LABELS[locationStatus] : undefined;
+    return locationStatus ? STATUS_ROWS[locationStatus].title : undefined;
   }
 
   return (
@@ -38,7 +38,7 @@ function PrivacyCard(): ReactNode {
       <ListRow
         icon="footsteps-outline"
         title="Health"
-        value={healthStatus ? PERMISSION_LABELS[healthStatus] : undefined}
+        value={healthStatus ? STATUS_ROWS[healthStatus].title : undefined}
         onPress={() => navigation.navigate('HealthSettings')}
       />
       <ListRow
