@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 
 import { getSettings } from '../../src/db/settings';
@@ -115,6 +116,7 @@ describe('marker text in every field', () => {
     await press('Back');
     await press('Back up and restore');
     await press('Back up');
+    await screen.findByRole('button', { name: 'Back up' });
   }
 
   test('reaches no analytics event and no notification', async () => {

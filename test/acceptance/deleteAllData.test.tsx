@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSettings, updateSettings } from '../../src/db/settings';
-import { logMood, openTab, press } from '../actions';
+import { enterText, logMood, openDetailsStep, openTab, press } from '../actions';
 import { listAllCheckIns } from '../database';
 import { enterPasscode, enterWrongPasscodes, renderLockedApp } from '../lockActions';
 import { advanceTime, renderApp } from '../renderApp';
@@ -156,4 +156,20 @@ test('runs every cleanup step and names those that fail', async () => {
 
   expect(screen.getByText(/clear temporary copies of exports or reminders/)).toBeOnTheScreen();
   expect(listAllCheckIns(database)).toEqual([]);
+});
+
+test('discards a draft that the lock interrupted', async () => {
+  const { services, leaveAndReturn } = await renderLockedApp();
+  await enterPasscode();
+  await openDetailsStep();
+  await enterText('Note', NOTE);
+  await services.passcodeStore.deleteHash();
+  await leaveAndReturn(60_000);
+  await press('Start again empty');
+  await press('Erase and start again');
+  await press('Skip setup');
+
+  await openDetailsStep();
+
+  expect(screen.queryByDisplayValue(NOTE)).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getSettings } from '../../src/db/settings';
+import { getSettings, updateSettings } from '../../src/db/settings';
 import { enterText, logMood, openDetailsStep, openTab, press } from '../actions';
 import {
   enterPasscode,
@@ -152,6 +152,16 @@ describe('keypad', () => {
     await enterPasscode();
 
     expectHome();
+  });
+
+  test('offers the crisis lines of the chosen region without unlocking', async () => {
+    await renderLockedApp({
+      prepare: (_, database) => updateSettings(database, { regionCode: 'GB' }),
+    });
+
+    await press('Get help now');
+
+    expect(screen.getByRole('button', { name: /^Samaritans/ })).toBeOnTheScreen();
   });
 
   test('discards a partial entry when the app returns from the background', async () => {

@@ -78,7 +78,7 @@ export function PasscodePrompt({
             {title}
           </Text>
           <PasscodeDots filledCount={digits.length} hasError={errorMessage !== null} />
-          <View className="min-h-12 justify-center">
+          <View className="min-h-12 justify-center py-1">
             <Text
               variant="small"
               color={problem ? 'danger' : 'textSecondary'}

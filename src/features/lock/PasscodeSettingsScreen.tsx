@@ -33,8 +33,8 @@ export function PasscodeSettingsScreen({
       title="Passcode"
       skyColor="moodTint1"
       artwork={isLockEnabled ? 'lock-closed-outline' : 'lock-open-outline'}
-      headline="A passcode keeps it yours"
-      message={`Clearing asks for it when you open the app, or return after a minute away. ${PROTECTION_NOTES[appInfo.platform]}`}
+      headline="For your eyes only"
+      message={`Clearing asks for a passcode when you open it, or return after a minute away. ${PROTECTION_NOTES[appInfo.platform]}`}
     >
       <ListCard>
         <SwitchRow
