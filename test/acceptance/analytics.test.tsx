@@ -113,6 +113,7 @@ describe('marker text in every field', () => {
     await press('Save');
     await press('Export');
     await press('Export');
+    await screen.findByRole('button', { name: 'Export' });
     await press('Back');
     await press('Back up and restore');
     await press('Back up');

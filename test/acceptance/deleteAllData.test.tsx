@@ -83,9 +83,11 @@ test('leaves no export or backup in the cache', async () => {
   await openTab('Settings');
   await press('Export');
   await press('Export');
+  await screen.findByRole('button', { name: 'Export' });
   await press('Back');
   await press('Back up and restore');
   await press('Back up');
+  await screen.findByRole('button', { name: 'Back up' });
   await press('Back');
   expect(services.fileTransfer.state.cachedFileNames).toHaveLength(2);
 
