@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** A short status at the end of the row. With large text it wraps below the title. */
+  value?: string;
   icon?: IconName;
   /** Replaces the icon badge. */
   leading?: ReactNode;
@@ -21,6 +23,7 @@ const ROW_CLASSES = 'min-h-15 flex-row items-center gap-3 py-3';
 function RowContent({
   title,
   subtitle,
+  value,
   icon,
   leading,
   isTitleStrong = false,
@@ -29,16 +32,23 @@ function RowContent({
   return (
     <>
       {leading ?? (icon && <IconBadge name={icon} tone={tone} />)}
-      <View className="flex-1">
-        <Text
-          variant={isTitleStrong ? 'bodyStrong' : 'body'}
-          color={tone === 'danger' ? 'danger' : 'text'}
-        >
-          {title}
-        </Text>
-        {subtitle && (
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink">
+          <Text
+            variant={isTitleStrong ? 'bodyStrong' : 'body'}
+            color={tone === 'danger' ? 'danger' : 'text'}
+          >
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value && (
           <Text variant="caption" color="textSecondary">
-            {subtitle}
+            {value}
           </Text>
         )}
       </View>
@@ -47,35 +57,23 @@ function RowContent({
 }
 
 interface ListRowProps extends RowContentProps {
-  /** A short status at the end of the row. */
-  value?: string;
   /** Replaces the chevron. It is outside the row's own touch target, so it may be a control. */
   trailing?: ReactNode;
   onPress?(): void;
 }
 
-export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactNode {
-  const label = [content.title, content.subtitle, value].filter(Boolean).join(', ');
-  const children = (
-    <>
-      <RowContent {...content} />
-      {value && (
-        <Text variant="caption" color="textSecondary" className="max-w-[40%] text-right">
-          {value}
-        </Text>
-      )}
-    </>
-  );
+export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactNode {
+  const label = [content.title, content.subtitle, content.value].filter(Boolean).join(', ');
   return (
     <View className="flex-row items-center gap-2">
       {onPress ? (
         <Touchable label={label} onPress={onPress} className={`flex-1 ${ROW_CLASSES}`}>
-          {children}
+          <RowContent {...content} />
           {!trailing && <Icon name="chevron-forward" size={18} color="textSecondary" />}
         </Touchable>
       ) : (
         <View accessible className={`flex-1 ${ROW_CLASSES}`}>
-          {children}
+          <RowContent {...content} />
         </View>
       )}
       {trailing}

@@ -1,23 +1,27 @@
-import { useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useState } from 'react';
 
 import type { PermissionGuarded } from '../services/permission';
 import { showErrorToast } from './toasts';
 import { useForegroundEffect } from './useForegroundEffect';
 
 interface Permission<Status> {
-  /** Null until the system has answered. */
-  status: Status | null;
+  /** Null until the system has answered, and "unknown" if it cannot. */
+  status: Status | 'unknown' | null;
   /** Shows the system's prompt. On failure, shows an error toast and resolves to null. */
   requestPermission(): Promise<Status | null>;
 }
 
-/** Tracks the permission of `service`, and reads it again on return from system settings. */
+/** Tracks the permission of `service`, which another screen or system settings can change. */
 export function usePermission<Status>(service: PermissionGuarded<Status>): Permission<Status> {
-  const [status, setStatus] = useState<Status | null>(null);
+  const navigation = use(NavigationContext);
+  const [status, setStatus] = useState<Permission<Status>['status']>(null);
 
-  useForegroundEffect(() => {
-    service.getPermissionStatus().then(setStatus, () => setStatus(null));
-  });
+  const refreshStatus = useCallback(() => {
+    service.getPermissionStatus().then(setStatus, () => setStatus('unknown'));
+  }, [service]);
+  useForegroundEffect(refreshStatus);
+  useEffect(() => navigation?.addListener('focus', refreshStatus), [navigation, refreshStatus]);
 
   async function requestPermission(): Promise<Status | null> {
     try {

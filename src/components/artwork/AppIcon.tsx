@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { appIconColors } from '../../theme/artworkColors';
+import { Tree } from './Tree';
 
-const TREE_PATH = 'M0-40 8-25H4.5L13-12H7.5L17 2H2v6h-4V2h-15l9.5-14H-13l8.5-13H-8Z';
 const TREE_TRANSFORMS = ['translate(21 90) scale(1.1)', 'translate(100 92) scale(0.9)'];
 const CORNER_RADIUS_RATIO = 0.24;
 
@@ -22,15 +22,7 @@ export function AppIcon({ size }: { size: number }): ReactNode {
         <Path d="M0 80c30-10 70 6 120-6v46H0Z" fill={appIconColors.farHill} />
         <Path d="M0 92c34 0 40 10 60 10s30-10 60-10v28H0Z" fill={appIconColors.nearHill} />
         {TREE_TRANSFORMS.map((transform) => (
-          <Path
-            key={transform}
-            d={TREE_PATH}
-            transform={transform}
-            fill={appIconColors.tree}
-            stroke={appIconColors.tree}
-            strokeWidth={2}
-            strokeLinejoin="round"
-          />
+          <Tree key={transform} transform={transform} color={appIconColors.tree} />
         ))}
       </Svg>
     </View>

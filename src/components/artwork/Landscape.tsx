@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useColors, type ColorToken } from '../../theme/colors';
-
-const TREE_PATH = 'M0-40 8-25H4.5L13-12H7.5L17 2H2v6h-4V2h-15l9.5-14H-13l8.5-13H-8Z';
+import { Tree } from './Tree';
 
 interface Layer {
   hillPath: string;
@@ -57,15 +56,7 @@ export const Landscape = memo(function Landscape({
           <Fragment key={hillColor}>
             <Path d={hillPath} fill={colors[hillColor]} />
             {treeTransforms.map((transform) => (
-              <Path
-                key={transform}
-                d={TREE_PATH}
-                transform={transform}
-                fill={colors[treeColor]}
-                stroke={colors[treeColor]}
-                strokeWidth={2}
-                strokeLinejoin="round"
-              />
+              <Tree key={transform} transform={transform} color={colors[treeColor]} />
             ))}
           </Fragment>
         ))}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { showErrorToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
 import { ErrorScreen } from '../startup/ErrorScreen';
 import { StartAgainButton } from '../startup/StartAgainButton';
 import { useAttemptCounter } from './AttemptCounterProvider';
@@ -23,6 +24,7 @@ export function MissingPasscodeScreen({
   onUnlock,
 }: MissingPasscodeScreenProps): ReactNode {
   const { passcodeStore } = useServices();
+  const { regionCode } = useSettings();
   const { recordSuccess } = useAttemptCounter();
   const deleteAllData = useDeleteAllData();
   const [isAuthenticated, setIsAuthenticated] = useState(false);
@@ -48,6 +50,7 @@ export function MissingPasscodeScreen({
     <ErrorScreen
       title="Your passcode is missing"
       message="This phone can’t find it, so your journal stays locked. Nothing has been changed. Restarting your phone may help."
+      regionCode={regionCode}
       onRetry={retryReading}
     >
       {biometricMethod && (

@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { AppIcon } from '../../components/artwork/AppIcon';
 import { Landscape } from '../../components/artwork/Landscape';
 import { useEdgePadding } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { PASSCODE_LENGTH } from '../../domain/lock';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { useServices } from '../../hooks/useServices';
@@ -49,7 +50,7 @@ export function PasscodePrompt({
   const problem = blockedMessage ?? errorMessage;
   // The countdown's own text changes each second, which would flood a screen reader.
   const announcement = blockedMessage ? 'Too many tries. Please wait.' : (errorMessage ?? title);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(announcement);
 
   async function appendDigit(digit: string): Promise<void> {
     if (isSubmitting) return;

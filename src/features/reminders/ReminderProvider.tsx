@@ -19,7 +19,8 @@ const NotificationStateContext = createContext<NotificationState | null>(null);
 
 /** Mounted above the lock, so the schedule stays current and a tap waits for the passcode. */
 export function ReminderProvider({ children }: PropsWithChildren): ReactNode {
-  const { status: permissionStatus, requestPermission } = usePermission(useServices().notifier);
+  const { status, requestPermission } = usePermission(useServices().notifier);
+  const permissionStatus = status === 'unknown' ? null : status;
   const sync = useReminderSync(permissionStatus);
   const pendingTap = usePendingTap();
   const isBlocked = permissionStatus !== null && permissionStatus !== 'granted';

@@ -22,8 +22,7 @@ const EXPLANATIONS: Record<HealthStatus | 'unknown', string> = {
 
 export function HealthSettingsScreen(): ReactNode {
   const { health } = useServices();
-  const permission = usePermission(health);
-  const status = permission.status ?? 'unknown';
+  const { status, requestPermission } = usePermission(health);
 
   function openHealthSettings(): void {
     health
@@ -33,7 +32,7 @@ export function HealthSettingsScreen(): ReactNode {
 
   const action =
     status === 'undetermined' ? (
-      <Button label="Add my steps" onPress={permission.requestPermission} />
+      <Button label="Add my steps" onPress={requestPermission} />
     ) : (
       <Button label="Open health settings" variant="secondary" onPress={openHealthSettings} />
     );
@@ -45,11 +44,13 @@ export function HealthSettingsScreen(): ReactNode {
       artwork="footsteps-outline"
       headline="Steps beside each check-in"
       message="Clearing reads today’s step count when you check in. It reads no other health data, and writes none."
-      footer={status !== 'unavailable' && action}
+      footer={status && status !== 'unavailable' && action}
     >
-      <ListCard>
-        <ListRow {...STATUS_ROWS[status]} subtitle={EXPLANATIONS[status]} isTitleStrong />
-      </ListCard>
+      {status && (
+        <ListCard>
+          <ListRow {...STATUS_ROWS[status]} subtitle={EXPLANATIONS[status]} isTitleStrong />
+        </ListCard>
+      )}
     </IllustratedScreen>
   );
 }

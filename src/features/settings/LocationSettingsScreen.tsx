@@ -19,14 +19,13 @@ const EXPLANATIONS: Record<PermissionStatus | 'unknown', string> = {
 };
 
 export function LocationSettingsScreen(): ReactNode {
-  const permission = usePermission(useServices().location);
-  const status = permission.status ?? 'unknown';
+  const { status, requestPermission } = usePermission(useServices().location);
   const { isLocationEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
   const openSystemSettings = useOpenSystemSettings();
 
   async function enableLocation(): Promise<void> {
-    if ((await permission.requestPermission()) !== 'granted') return;
+    if ((await requestPermission()) !== 'granted') return;
     updateSettings({ isLocationEnabled: true });
   }
 
@@ -38,26 +37,29 @@ export function LocationSettingsScreen(): ReactNode {
       headline="Your area, not your address"
       message="Your location is rounded to about a kilometer. To name the place, your phone sends that spot to its own map service, from Apple or Google, without your mood."
       footer={
-        status === 'undetermined' ? (
+        status &&
+        (status === 'undetermined' ? (
           <Button label="Add my location" onPress={enableLocation} />
         ) : (
           <Button label="Open phone settings" variant="secondary" onPress={openSystemSettings} />
-        )
+        ))
       }
     >
-      <ListCard>
-        <ListRow {...STATUS_ROWS[status]} subtitle={EXPLANATIONS[status]} isTitleStrong />
-        {status === 'granted' && (
-          <SwitchRow
-            icon="map-outline"
-            title="Add to check-ins"
-            subtitle="While off, your location isn’t read."
-            isTitleStrong
-            isOn={isLocationEnabled}
-            onChange={(isOn) => updateSettings({ isLocationEnabled: isOn })}
-          />
-        )}
-      </ListCard>
+      {status && (
+        <ListCard>
+          <ListRow {...STATUS_ROWS[status]} subtitle={EXPLANATIONS[status]} isTitleStrong />
+          {status === 'granted' && (
+            <SwitchRow
+              icon="map-outline"
+              title="Add to check-ins"
+              subtitle="While off, your location isn’t read."
+              isTitleStrong
+              isOn={isLocationEnabled}
+              onChange={(isOn) => updateSettings({ isLocationEnabled: isOn })}
+            />
+          )}
+        </ListCard>
+      )}
     </IllustratedScreen>
   );
 }

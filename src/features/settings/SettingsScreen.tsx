@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { listTriggers } from '../../db/triggers';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useLocale } from '../../hooks/useLocale';
-import { usePermissionStatus } from '../../hooks/usePermissionStatus';
+import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { ReminderSection } from '../reminders/ReminderSection';
@@ -19,8 +19,8 @@ function PrivacyCard(): ReactNode {
   const { health, location } = useServices();
   const { isLockEnabled, isLocationEnabled, isAnalyticsEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
-  const healthStatus = usePermissionStatus(health);
-  const locationStatus = usePermissionStatus(location);
+  const healthStatus = usePermission(health).status;
+  const locationStatus = usePermission(location).status;
 
   function describeLocation(): string | undefined {
     if (locationStatus === 'granted') return isLocationEnabled ? 'On' : 'Off';

@@ -9,12 +9,20 @@ import { HelpNowButton } from '../resources/HelpNowButton';
 interface ErrorScreenProps {
   title: string;
   message: string;
+  /** The region chosen for crisis lines, if the database is readable. */
+  regionCode?: string | null;
   onRetry(): void;
   /** Further actions, below Retry. */
   children?: ReactNode;
 }
 
-export function ErrorScreen({ title, message, onRetry, children }: ErrorScreenProps): ReactNode {
+export function ErrorScreen({
+  title,
+  message,
+  regionCode,
+  onRetry,
+  children,
+}: ErrorScreenProps): ReactNode {
   return (
     <Screen>
       <View className="grow justify-center gap-3">
@@ -22,7 +30,7 @@ export function ErrorScreen({ title, message, onRetry, children }: ErrorScreenPr
           <Button label="Retry" icon="refresh" onPress={onRetry} />
           {children}
         </EmptyState>
-        <HelpNowButton />
+        <HelpNowButton regionCode={regionCode} />
       </View>
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ErrorScreen } from './ErrorScreen';
 import type { StartupFailure } from './openJournal';
+import { StartAgainButton } from './StartAgainButton';
 
 const TEXTS: Record<StartupFailure, { title: string; message: string }> = {
   unreadable: {
@@ -32,22 +31,9 @@ export function StartupErrorScreen({
   onRetry,
   onReset,
 }: StartupErrorScreenProps): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <ErrorScreen {...TEXTS[failure]} onRetry={onRetry}>
-      <Button label="Start again empty" variant="plain" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmationSheet
-          title="Erase your journal?"
-          message="Every check-in on this phone will be erased for good. Only a backup file can bring them back."
-          confirmLabel="Erase and start again"
-          onConfirm={() => {
-            setIsConfirming(false);
-            onReset();
-          }}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <StartAgainButton onConfirm={onReset} />
     </ErrorScreen>
   );
 }
