@@ -28,6 +28,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles color placeholders with gray.400.
+      gray: { 400: 'var(--color-textSecondary)' },
       ...Object.fromEntries(colorTokens.map((token) => [token, `var(--color-${token})`])),
     },
     spacing: { px: '1px', ...Object.fromEntries(spacingSteps.map((n) => [n, `${n * 4}px`])) },

@@ -11,7 +11,11 @@ export const test = base.extend({
   page: async ({ page }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' && errors.push(`${message.text()} (${message.location().url})`),
+    );
     await runTest(page);
     expect(errors).toEqual([]);
   },

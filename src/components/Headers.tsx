@@ -27,7 +27,12 @@ export function SectionHeader({ title, trailing }: HeaderProps): ReactNode {
     <View
       className={`flex-row flex-wrap items-center justify-between gap-x-3 ${trailing ? '-my-1' : 'mt-1.5'}`}
     >
-      <Text role="heading" variant="label" color="textSecondary" className="shrink">
+      <Text
+        role="heading"
+        variant="label"
+        color="textSecondary"
+        className={`shrink ${trailing ? 'pb-1 pt-2' : ''}`}
+      >
         {title}
       </Text>
       {trailing}

@@ -8,7 +8,8 @@ import { useEdgePadding } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TOAST_DURATION_MS = 6000;
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
 const TOAST_MARGIN = 8;
 
 function ToastContent({ kind, text, action }: ToastMessage): ReactNode {
@@ -39,12 +40,18 @@ function ToastContent({ kind, text, action }: ToastMessage): ReactNode {
 function replaceToast(message: ToastMessage | null): void {
   toast.dismiss();
   if (!message) return;
-  toast.custom(<ToastContent {...message} />, { duration: TOAST_DURATION_MS });
+  // A toast covers the header's buttons, so one that needs no response leaves early or on a tap.
+  toast.custom(<ToastContent {...message} />, {
+    duration: message.kind === 'error' || message.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    onPress: message.action ? undefined : dismissToast,
+  });
   AccessibilityInfo.announceForAccessibility(message.text);
 }
 
 export function ToastHost(): ReactNode {
   useEffect(() => subscribeToToasts(replaceToast), []);
+  // The library's store is global, and would show the last toast again in the next host.
+  useEffect(() => () => replaceToast(null), []);
   // A full-window overlay would be outside the app switcher's blur.
   return <Toaster fullWindowOverlay={false} offset={useEdgePadding().top + TOAST_MARGIN} />;
 }
