@@ -48,6 +48,13 @@ export const historyStates: ScreenState[] = [
     scrollToCard('Mood and steps'),
   ),
   defineState('graph-two-days', 'empty', seed('twoDays'), openHistory),
+  defineState(
+    'graph-two-days-scrolled',
+    'empty',
+    seed('twoDays'),
+    openHistory,
+    scrollToCard('Triggers'),
+  ),
   defineState('graph-sparse', 'empty', seed('sparse'), openHistory, show90Days),
   defineState('graph-90-full-days', 'large', openHistory, show90Days),
   defineState(

@@ -18,9 +18,9 @@ interface StatTileProps {
 
 export function StatTile({ title, value, label, icon }: StatTileProps): ReactNode {
   return (
-    <Card accessible role="group" aria-label={label} className="grow items-start p-3">
+    <Card accessible role="group" aria-label={label} className="grow items-start py-3 pl-3 pr-2">
       {/* The minimum makes the tiles equal; longer content widens its tile and wraps the row. */}
-      <View className={`min-w-15.5 ${icon ? '' : 'flex-col-reverse'}`}>
+      <View className={`min-w-16.5 ${icon ? '' : 'flex-col-reverse'}`}>
         <View className="flex-row items-center gap-1">
           {icon && <Icon name={icon} size={14} color="textSecondary" />}
           <Text variant="caption" color="textSecondary">

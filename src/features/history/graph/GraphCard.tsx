@@ -25,8 +25,8 @@ export function GraphCard({ title, subtitle, trailing, children }: GraphCardProp
   return (
     <Card role="group" aria-label={title} className="gap-2.5 p-4">
       <View>
-        <View className="flex-row flex-wrap items-center justify-between">
-          <Text role="heading" variant="title" className="shrink">
+        <View className="flex-row items-center">
+          <Text role="heading" variant="title" className="flex-1">
             {title}
           </Text>
           {trailing}

@@ -12,7 +12,7 @@ interface PagingArrowsProps {
 
 export function PagingArrows({ unit, hasEarlier, hasLater, onMove }: PagingArrowsProps): ReactNode {
   return (
-    <View className="-my-2 -mr-3 flex-row">
+    <View className="-my-2 -mr-3.5 flex-row">
       <IconButton
         label={`Earlier ${unit}`}
         icon="chevron-back"

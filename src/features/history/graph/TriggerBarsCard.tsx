@@ -36,7 +36,7 @@ function TriggerBar({ trigger, unitWidth, onPress }: TriggerBarProps): ReactNode
     <Touchable
       label={`${name}, ${formatCount(checkInCount, 'check-in')}: ${splitText}`}
       onPress={onPress}
-      className="min-h-11 items-start justify-center gap-0.5 py-1"
+      className="min-h-11 items-start justify-center gap-0.5 py-1.5"
     >
       <View className="w-full flex-row gap-3">
         <Text variant="small" className="flex-1">
