@@ -28,6 +28,8 @@ async function openWeekGraph(page: Page) {
   await openPreview(page, 'large');
   await openTab(page, 'History');
   await press(page, '7 days', 'radio');
+  // The screen can scroll only once the deferred cards have rendered.
+  await page.getByRole('heading', { name: 'January 2027' }).waitFor();
   return page.getByRole('img', { name: /^Line graph of your mood on 7 days/ });
 }
 
