@@ -34,7 +34,7 @@ export interface RepeatingNotification {
   weekday: Weekday | null;
 }
 
-export function isDaily(weekdays: Weekday[]): boolean {
+function isDaily(weekdays: Weekday[]): boolean {
   return weekdays.length === ALL_WEEKDAYS.length;
 }
 
