@@ -29,6 +29,7 @@ export default defineConfig({
       testMatch: 'screenshots.spec.ts',
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'timings', testDir: 'bench', testMatch: '*.spec.ts', workers: 1, timeout: 1_200_000 },
   ],
   webServer: previewUrl
     ? undefined
