@@ -3,11 +3,13 @@ import type { Database, SqlParameters, SqlValue } from '../services/database';
 // On the phone, each statement, row and value crosses from JavaScript to native code separately.
 // These functions move a page of rows as one JSON string instead.
 
-const PAGE_SIZE = 1000;
+const READ_PAGE_SIZE = 1000;
+/** Larger, because each INSERT statement journals every index page that it touches. */
+const WRITE_PAGE_SIZE = 5000;
 
-function* splitIntoPages<Item>(items: readonly Item[]): Generator<Item[]> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += PAGE_SIZE) {
-    yield items.slice(startIndex, startIndex + PAGE_SIZE);
+function* splitIntoPages<Item>(items: readonly Item[], pageSize: number): Generator<Item[]> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += pageSize) {
+    yield items.slice(startIndex, startIndex + pageSize);
   }
 }
 
@@ -55,7 +57,7 @@ export function* selectJsonPages(
   const sql = `SELECT group_concat(${jsonExpression}, ',' || char(10)) AS json
     FROM (SELECT value AS pageRowId FROM json_each(?))
     CROSS JOIN ${table} ON ${table}.rowId = pageRowId`;
-  for (const page of splitIntoPages(rowIds)) {
+  for (const page of splitIntoPages(rowIds, READ_PAGE_SIZE)) {
     yield selectValue<string>(database, sql, [JSON.stringify(page)]);
   }
 }
@@ -68,7 +70,7 @@ export function insertRows<Item>(
   toRow: (record: Item, index: number) => Record<string, SqlValue>,
 ): void {
   let recordIndex = 0;
-  for (const page of splitIntoPages(records)) {
+  for (const page of splitIntoPages(records, WRITE_PAGE_SIZE)) {
     const rows = page.map((record) => toRow(record, recordIndex++));
     const columns = Object.keys(rows[0]!);
     // Materializing each row as JSONB parses it once, instead of once for each column.

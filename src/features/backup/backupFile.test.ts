@@ -110,7 +110,7 @@ test('backup, delete all and restore return the same journal', async () => {
 
 test('a journal of several pages survives the round trip', async () => {
   const database = await createTestDatabase();
-  insertLargeHistory(database, NOW, 2001);
+  insertLargeHistory(database, NOW, 5001);
 
   await expectRoundTripToKeepTables(database);
 });
