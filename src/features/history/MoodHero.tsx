@@ -16,7 +16,8 @@ interface MoodHeroProps {
 /** A Screen's hero: a title beside the character of `mood`, over the landscape. */
 export function MoodHero({ mood, title, subtitle }: MoodHeroProps): ReactNode {
   return (
-    <View>
+    // Focusable, so that a keyboard can scroll a screen that has no other control in its content.
+    <View tabIndex={0}>
       <View className="flex-row items-center gap-2 pl-6 pr-[7%]">
         <View className="flex-1 pb-6 pt-3">
           <Text role="heading" variant="display">
