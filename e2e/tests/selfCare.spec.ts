@@ -10,6 +10,9 @@ import {
   test,
 } from '../preview';
 
+/** A person moves the row only after seeing it lift. */
+const REACTION_TIME_MS = 200;
+
 const WATER = 'Drink a glass of water';
 const MEDICATION = 'Take my medication';
 const OUTSIDE = 'Ten minutes outside';
@@ -41,6 +44,10 @@ async function dragTask(page: Page, title: string, targetTitle: string) {
   await expect(page.getByRole('checkbox', { name: title }).locator('../..')).toHaveCSS(
     'pointer-events',
     'none',
+  );
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    REACTION_TIME_MS,
   );
   await page.mouse.move(end.x, end.y, { steps: 30 });
   await page.mouse.up();
@@ -75,8 +82,16 @@ test.describe('dragging', () => {
     await expect.poll(() => listTitles(page)).toEqual([WATER, MEDICATION, OUTSIDE, FRIEND, PHONE]);
   });
 
-  test('a tap on a handle leaves the list usable', async ({ page }) => {
-    await press(page, `Reorder ${WATER}`);
+  test('a swipe that starts on a handle leaves the list usable', async ({ page }) => {
+    const { x, y } = await getHandleCenter(page, WATER);
+    await page.mouse.move(x, y);
+    // The paused clock keeps a slow machine from turning the swipe into a hold.
+    await page.clock.pauseAt('2027-01-10T19:00:00-08:00');
+    await page.mouse.down();
+    await page.clock.runFor(80);
+    await page.mouse.move(x, y + 120, { steps: 4 });
+    await page.mouse.up();
+    await page.clock.resume();
 
     await press(page, FRIEND, 'checkbox');
 

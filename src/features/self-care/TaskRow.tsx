@@ -10,6 +10,9 @@ import { useLocale } from '../../hooks/useLocale';
 import { useNotificationState } from '../reminders/ReminderProvider';
 import { TaskCheckbox } from './TaskCheckbox';
 
+/** Without a hold, a scroll that starts on a handle would lift its row and never drop it. */
+const HANDLE_HOLD_MS = 150;
+
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 
@@ -92,7 +95,8 @@ export function TaskRow({
             ...(isLast ? [] : [MOVE_DOWN_ACTION]),
           ]}
           onAccessibilityAction={moveByAction}
-          onPressIn={onDragStart}
+          onLongPress={onDragStart}
+          delayLongPress={HANDLE_HOLD_MS}
           className="justify-center pl-2 pr-4"
         >
           <Icon name="reorder-two-outline" size={24} color="textSecondary" />
