@@ -17,6 +17,7 @@ import { DatabaseGate } from './features/startup/DatabaseGate';
 import { LaunchTracker } from './features/startup/LaunchTracker';
 import { RenderErrorScreen } from './features/startup/RenderErrorScreen';
 import { WatchSync } from './features/watch/WatchSync';
+import { OpenEditorsProvider } from './hooks/useEditorInput';
 import { LocaleProvider } from './hooks/useLocale';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -29,15 +30,17 @@ function Journal(): ReactNode {
   return (
     <DatabaseGate>
       <LatestDraftProvider>
-        <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-          <LaunchTracker />
-          <WatchSync />
-          <ReminderProvider>
-            <LockGate>
-              <RootNavigator />
-            </LockGate>
-          </ReminderProvider>
-        </ErrorBoundary>
+        <OpenEditorsProvider>
+          <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+            <LaunchTracker />
+            <WatchSync />
+            <ReminderProvider>
+              <LockGate>
+                <RootNavigator />
+              </LockGate>
+            </ReminderProvider>
+          </ErrorBoundary>
+        </OpenEditorsProvider>
       </LatestDraftProvider>
     </DatabaseGate>
   );

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { durations } from '../theme/motion';
 import { Overlay } from './Overlay';
 import { useEdgePadding } from './Screen';
@@ -77,9 +78,11 @@ function SheetPanel({ title, message, artwork, footer, onClose, children }: Shee
   );
 }
 
-/** A bottom sheet that is open while it is mounted. */
+/** A bottom sheet that is open while it is mounted and its screen has focus. */
 export function Sheet(props: SheetProps): ReactNode {
+  const isFocused = useIsScreenFocused();
   useEffect(() => Keyboard.dismiss(), []);
+  if (!isFocused) return null;
   return (
     <Overlay>
       <SheetPanel {...props} />

@@ -4,7 +4,6 @@ import { useMemo, type ReactNode } from 'react';
 
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { RestoreScreen } from '../features/backup/RestoreScreen';
-import { useResumedNavigationState } from '../features/check-in/useResumedNavigationState';
 import { ExportScreen } from '../features/export/ExportScreen';
 import { CheckInDetailScreen } from '../features/history/CheckInDetailScreen';
 import { DayCheckInsScreen } from '../features/history/DayCheckInsScreen';
@@ -25,13 +24,12 @@ import { DeleteAllDataScreen } from '../features/settings/DeleteAllDataScreen';
 import { HealthSettingsScreen } from '../features/settings/HealthSettingsScreen';
 import { LocationSettingsScreen } from '../features/settings/LocationSettingsScreen';
 import { ManageTriggersScreen } from '../features/triggers/ManageTriggersScreen';
-import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
-import { getSettings } from '../db/settings';
-import type { Database } from '../services/database';
+import { useSettings } from '../hooks/useSettings';
 import { useColors } from '../theme/colors';
 import { CheckInNavigator } from './CheckInNavigator';
 import type { RootParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useResumedNavigation } from './useResumedNavigation';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -71,19 +69,15 @@ const mainScreens = (
   </>
 );
 
-/** Selecting one boolean lets the navigator's elements be reused across commits. */
-function getIsOnboardingDone(database: Database): boolean {
-  return getSettings(database).isOnboardingDone;
-}
-
 export function RootNavigator(): ReactNode {
-  const isOnboardingDone = useDatabaseQuery(getIsOnboardingDone);
-  const initialState = useResumedNavigationState();
+  const { isOnboardingDone } = useSettings();
+  const resumedNavigation = useResumedNavigation();
   const { background } = useColors();
+  // useSettings rerenders after each commit, which must not rerender the navigators.
   return useMemo(
     () => (
       <NavigationContainer
-        initialState={initialState}
+        {...resumedNavigation}
         documentTitle={{ enabled: false }}
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       >
@@ -98,6 +92,6 @@ export function RootNavigator(): ReactNode {
         {isOnboardingDone && <ReminderTapRouter />}
       </NavigationContainer>
     ),
-    [background, initialState, isOnboardingDone],
+    [background, isOnboardingDone, resumedNavigation],
   );
 }

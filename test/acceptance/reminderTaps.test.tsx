@@ -124,6 +124,16 @@ test('a tap during onboarding is dropped', async () => {
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
+test('an open sheet does not cover the tapped check-in', async () => {
+  const { services } = await renderApp();
+  await openTab('Resources');
+  await press(/^Region, /);
+
+  await tapFromBackground(services, 'checkin');
+
+  expect(screen.getByRole('radio', { name: 'Good' })).toBeOnTheScreen();
+});
+
 describe('with unsaved input', () => {
   async function typeNote() {
     await openDetailsStep();
@@ -151,6 +161,18 @@ describe('with unsaved input', () => {
 
     await tapFromBackground(services, 'checkin');
     await press('Close');
+
+    expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+
+  test('saving the tapped check-in can return to the editor below it', async () => {
+    const { services } = await renderApp();
+    await typeTaskTitle();
+    await tapFromBackground(services, 'checkin');
+
+    await press('Good', 'radio');
+    await press('Save');
+    await press('Keep editing');
 
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
   });

@@ -15,8 +15,9 @@ function FlowExit(): ReactNode {
 
   useEffect(() => {
     if (status !== 'saved') return;
-    if (isEditing) navigation.goBack();
-    else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+    // Closing first uncovers an editor below, which may ask before it is discarded.
+    navigation.goBack();
+    if (!isEditing) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
   }, [isEditing, navigation, status]);
 
   return (

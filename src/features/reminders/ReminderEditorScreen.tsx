@@ -9,6 +9,7 @@ import { ALL_WEEKDAYS, type ReminderInput } from '../../domain/reminder';
 import { useAnalytics } from '../../hooks/useAnalytics';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import { useEditorInput } from '../../hooks/useEditorInput';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PermissionBanner } from './NotificationBanners';
@@ -44,7 +45,7 @@ export function ReminderEditorScreen({ route }: RootScreenProps<'ReminderEditor'
       listReminders(database).find(({ id }) => id === reminderId) ??
       createReminder(crypto.createUuid()),
   );
-  const [reminder, setReminder] = useState(original);
+  const [reminder, setReminder] = useEditorInput(original);
 
   async function saveReminder(): Promise<boolean> {
     if (reminder.weekdays.length === 0) return false;

@@ -10,6 +10,7 @@ import { RESOURCE_TYPES, type ResourceType } from '../../domain/resource';
 import { showSuccessToast } from '../../hooks/toasts';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import { useEditorInput } from '../../hooks/useEditorInput';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
@@ -36,7 +37,7 @@ export function ResourceEditorScreen({ route }: RootScreenProps<'ResourceEditor'
   const [id] = useState(() => route.params.resourceId ?? crypto.createUuid());
   const [original] = useState(() => findUserResource(database, id));
   const initialForm = original ?? EMPTY_RESOURCE_FORM;
-  const [form, setForm] = useState<ResourceForm>(initialForm);
+  const [form, setForm] = useEditorInput<ResourceForm>(initialForm);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const deletion = useResourceDeletion(id);
   const errors = getResourceFormErrors(form);

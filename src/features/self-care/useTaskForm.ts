@@ -8,6 +8,7 @@ import { sanitizeLine } from '../../domain/text';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import { useEditorInput } from '../../hooks/useEditorInput';
 import { useServices } from '../../hooks/useServices';
 import type { Crypto } from '../../services/crypto';
 import type { Database } from '../../services/database';
@@ -55,8 +56,8 @@ export function useTaskForm(taskId: string | undefined): TaskForm {
   const { isBlocked } = useNotificationState();
   const storedReminders = useDatabaseQuery(listReminders);
   const [original] = useState(() => loadTask(database, crypto, taskId));
-  const [title, setTitle] = useState(original.title);
-  const [reminder, setReminder] = useState(original.reminder);
+  const [{ title, reminder }, setInput] =
+    useEditorInput<Pick<OriginalTask, 'title' | 'reminder'>>(original);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
 
   // Without permission a reminder cannot be turned on, but one that was on stays on.
@@ -91,8 +92,9 @@ export function useTaskForm(taskId: string | undefined): TaskForm {
       sanitizeLine(title) !== original.title ||
       reminder.status !== original.reminder.status ||
       (reminder.status !== 'none' && reminder.time !== original.reminder.time),
-    setTitle,
-    changeReminder: (changes) => setReminder((current) => ({ ...current, ...changes })),
+    setTitle: (newTitle) => setInput((input) => ({ ...input, title: newTitle })),
+    changeReminder: (changes) =>
+      setInput((input) => ({ ...input, reminder: { ...input.reminder, ...changes } })),
     saveTask,
     removeTask: () =>
       writeDatabase(

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, openTab, press } from '../actions';
+import { enterPasscode, renderLockedApp } from '../lockActions';
+
+async function openEditor(tabName, buttonName) {
+  const { leaveAndReturn } = await renderLockedApp();
+  await enterPasscode();
+  await openTab(tabName);
+  await press(buttonName);
+  return async function lockAndUnlock() {
+    await leaveAndReturn(60_000);
+    await enterPasscode();
+  };
+}
+
+test.each([
+  ['Self-Care', 'Add task'],
+  ['Resources', 'Add resource'],
+])('text typed after %s > %s is back after each unlock', async (tabName, buttonName) => {
+  const lockAndUnlock = await openEditor(tabName, buttonName);
+  await enterText('Title', 'Half a thought');
+
+  await lockAndUnlock();
+  await lockAndUnlock();
+
+  expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test("a reminder's changed weekdays are back after unlocking", async () => {
+  const lockAndUnlock = await openEditor('Settings', 'Add reminder');
+  await press('Monday', 'checkbox');
+
+  await lockAndUnlock();
+
+  expect(screen.getByRole('checkbox', { name: 'Monday' })).not.toBeChecked();
+});
+
+test('an editor without input does not reopen', async () => {
+  const lockAndUnlock = await openEditor('Self-Care', 'Add task');
+
+  await lockAndUnlock();
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('a saved editor does not reopen', async () => {
+  const lockAndUnlock = await openEditor('Self-Care', 'Add task');
+  await enterText('Title', 'Stretch');
+  await press('Save');
+
+  await lockAndUnlock();
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
