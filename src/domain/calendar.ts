@@ -1,9 +1,7 @@
-import { utc } from '@date-fns/utc/utc';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getISODay } from 'date-fns/getISODay';
+import { millisecondsInDay } from 'date-fns/constants';
 
-// Calendar arithmetic runs in UTC, so neither the device's zone nor a DST change affects it.
+// A date without a time parses as UTC midnight, where every day has the same length. Neither the
+// device's zone nor a DST change affects this arithmetic.
 
 /** A calendar date as YYYY-MM-DD. Dates in this form compare correctly as strings. */
 export type LocalDate = string;
@@ -21,7 +19,7 @@ export interface DateRange {
 }
 
 export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate {
-  return addDays(localDate, dayCount, { in: utc }).toISOString().slice(0, 10);
+  return new Date(Date.parse(localDate) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns the `dayCount` days that end with `endDate`. */
@@ -30,7 +28,7 @@ export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRang
 }
 
 export function countDays({ startDate, endDate }: DateRange): number {
-  return differenceInCalendarDays(endDate, startDate, { in: utc }) + 1;
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay + 1;
 }
 
 export function listDates(range: DateRange): LocalDate[] {
@@ -40,7 +38,7 @@ export function listDates(range: DateRange): LocalDate[] {
 }
 
 export function getWeekday(localDate: LocalDate): Weekday {
-  return getISODay(localDate, { in: utc }) as Weekday;
+  return (new Date(localDate).getUTCDay() || 7) as Weekday;
 }
 
 /** Returns the seven weekdays in display order. */
