@@ -2,7 +2,7 @@ import type { DateRange, LocalDate } from '../domain/calendar';
 import type { CheckIn, StoredCheckIn } from '../domain/checkIn';
 import { getLocalDate } from '../domain/recordedTime';
 import { normalizeSearchText } from '../domain/text';
-import type { Database, SqlParameters } from '../services/database';
+import type { Database, SqlParameters, SqlValue } from '../services/database';
 
 export interface DailyMood {
   localDate: LocalDate;
@@ -59,30 +59,31 @@ export function listDailyMoods(database: Database, range: DateRange): DailyMood[
   );
 }
 
-/** Returns the value of the searchText column. */
-export function getSearchText({ note, placeName }: Pick<CheckIn, 'note' | 'placeName'>): string {
-  return normalizeSearchText(placeName === null ? note : `${note}\n${placeName}`);
-}
-
-/** Inserts `checkIn`, or replaces the one with its id. Unknown trigger ids are ignored. */
-export function upsertCheckIn(database: Database, checkIn: CheckIn): void {
-  const values = {
+/** Returns the columns of the checkIns row for `checkIn`, the derived ones included. */
+export function toCheckInColumns(checkIn: CheckIn): Record<string, SqlValue> {
+  const { note, placeName } = checkIn;
+  return {
     id: checkIn.id,
     createdAt: checkIn.createdAt,
     updatedAt: checkIn.updatedAt,
     timeZoneOffsetMinutes: checkIn.timeZoneOffsetMinutes,
     localDate: getLocalDate(checkIn),
     mood: checkIn.mood,
-    note: checkIn.note,
+    note,
     energy: checkIn.energy,
     sleepHours: checkIn.sleepHours,
     steps: checkIn.steps,
     latitude: checkIn.latitude,
     longitude: checkIn.longitude,
-    placeName: checkIn.placeName,
+    placeName,
     source: checkIn.source,
-    searchText: getSearchText(checkIn),
+    searchText: normalizeSearchText(placeName === null ? note : `${note}\n${placeName}`),
   };
+}
+
+/** Inserts `checkIn`, or replaces the one with its id. Unknown trigger ids are ignored. */
+export function upsertCheckIn(database: Database, checkIn: CheckIn): void {
+  const values = toCheckInColumns(checkIn);
   const columns = Object.keys(values);
   database.runSync(
     `INSERT INTO checkIns (${columns.join()}) VALUES (${columns.map(() => '?').join()})

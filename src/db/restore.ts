@@ -1,10 +1,9 @@
 import { countRecords, type BackupRecords, type RecordCounts } from '../domain/backup';
-import { getLocalDate } from '../domain/recordedTime';
 import { sanitizeLine } from '../domain/text';
 import { normalizeTriggerName } from '../domain/trigger';
 import type { Database } from '../services/database';
 import { insertRows, selectValue } from './bulk';
-import { getSearchText } from './checkIns';
+import { toCheckInColumns } from './checkIns';
 import { findMissingRecords, type MissingRecords } from './missingRecords';
 
 function insertTriggers(database: Database, { triggers }: MissingRecords): void {
@@ -35,28 +34,12 @@ function linkTriggers(database: Database, records: MissingRecords, firstRowId: n
 }
 
 function insertCheckIns(database: Database, missingRecords: MissingRecords): void {
+  // SQLite gives each inserted row the largest rowId plus one.
   const firstRowId = selectValue<number>(
     database,
     'SELECT ifnull(max(rowId), 0) + 1 FROM checkIns',
   );
-  insertRows(database, 'checkIns', missingRecords.checkIns, (checkIn, index) => ({
-    rowId: firstRowId + index,
-    id: checkIn.id,
-    createdAt: checkIn.createdAt,
-    updatedAt: checkIn.updatedAt,
-    timeZoneOffsetMinutes: checkIn.timeZoneOffsetMinutes,
-    localDate: getLocalDate(checkIn),
-    mood: checkIn.mood,
-    note: checkIn.note,
-    energy: checkIn.energy,
-    sleepHours: checkIn.sleepHours,
-    steps: checkIn.steps,
-    latitude: checkIn.latitude,
-    longitude: checkIn.longitude,
-    placeName: checkIn.placeName,
-    source: checkIn.source,
-    searchText: getSearchText(checkIn),
-  }));
+  insertRows(database, 'checkIns', missingRecords.checkIns, toCheckInColumns);
 
   linkTriggers(database, missingRecords, firstRowId);
 

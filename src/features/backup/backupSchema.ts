@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import type { Backup } from '../../domain/backup';
-import { listWeekdays } from '../../domain/calendar';
 import {
   ENERGY_LEVELS,
   MAX_NOTE_LENGTH,
@@ -10,6 +9,8 @@ import {
   SLEEP_STEP_HOURS,
 } from '../../domain/checkIn';
 import { MOODS } from '../../domain/mood';
+import { MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES } from '../../domain/recordedTime';
+import { ALL_WEEKDAYS } from '../../domain/reminder';
 import {
   getResourceValueError,
   MAX_RESOURCE_NOTE_LENGTH,
@@ -30,10 +31,6 @@ import {
   localTimeSchema,
   timestampSchema,
 } from './fieldSchemas';
-
-const MIN_UTC_OFFSET_MINUTES = -12 * 60;
-const MAX_UTC_OFFSET_MINUTES = 14 * 60;
-const WEEKDAYS = listWeekdays(1);
 
 const checkInSchema = v.pipe(
   v.object({
@@ -91,7 +88,7 @@ const reminderSchema = v.pipe(
     taskId: allowNull(idSchema),
     time: localTimeSchema,
     weekdays: v.pipe(
-      createListSchema(createChoiceSchema(WEEKDAYS)),
+      createListSchema(createChoiceSchema(ALL_WEEKDAYS)),
       v.check(
         (weekdays) => weekdays.length > 0 && new Set(weekdays).size === weekdays.length,
         'must name at least one day, and no day twice',
