@@ -23,8 +23,8 @@ export function EmptyState({ title, message, mood = 4, children }: EmptyStatePro
         <MoodIcon mood={mood} size={104} />
         <Landscape className="-mt-6" />
       </View>
-      <View className="gap-1.5 p-5">
-        <Text role="heading" variant="title" className="text-center">
+      <View className="gap-1.5 px-4 pb-4 pt-5">
+        <Text role="heading" variant="subtitle" className="text-center">
           {title}
         </Text>
         <Text color="textSecondary" className="text-center">

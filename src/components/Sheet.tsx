@@ -55,7 +55,7 @@ function SheetPanel({ title, message, artwork, footer, onClose, children }: Shee
             style={{ paddingBottom: padding.bottom }}
           >
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-2 px-5 pt-7">
+              <View className={`gap-2 px-5 pt-7 ${footer ? 'pb-2' : ''}`}>
                 <View className="mb-2 items-center gap-1.5">
                   {artwork}
                   <Text role="heading" variant="headline" className="text-center">
