@@ -8,7 +8,8 @@ import { Sky } from './artwork/Sky';
 
 const MIN_EDGE_PADDING = 12;
 const CONTENT_PADDING = 16;
-const CARET_MARGIN = 16;
+/** Leaves room below the caret for the field's border and its error. */
+const CARET_MARGIN = 44;
 
 /** Returns the padding that keeps content clear of the status bar and the home indicator. */
 export function useEdgePadding(): { top: number; bottom: number } {

@@ -32,10 +32,10 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-15 grow p-[3px]"
+            className="min-h-11 min-w-14 grow p-[3px]"
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] border px-2 py-1 ${isSelected ? 'border-border bg-surface' : 'border-transparent'}`}
+              className={`grow items-center justify-center rounded-[11px] border px-1.5 py-1 ${isSelected ? 'border-border bg-surface' : 'border-transparent'}`}
             >
               <Text variant="smallStrong" color={isSelected ? 'text' : 'textSecondary'}>
                 {option.label}

@@ -6,6 +6,7 @@ import { MoodBadge } from '../../components/artwork/MoodIcon';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { getTriggerNameError } from '../../domain/trigger';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { hasNewTriggerName } from './draft';
 import { useDraft, useDraftStore } from './draftStore';
 import { StepScreen } from './StepScreen';
@@ -41,6 +42,7 @@ export function TriggerStep(): ReactNode {
   const draftStore = useDraftStore();
   const mood = useDraft((draft) => draft.mood);
   const selectedIds = useDraft((draft) => draft.triggerIds);
+  const { isShort } = useScreenSize();
   const { choices, addTrigger } = useTriggerChoices();
 
   function toggleChoice({ name, trigger }: TriggerChoice): void {
@@ -55,9 +57,9 @@ export function TriggerStep(): ReactNode {
 
   return (
     <StepScreen>
-      {mood && <MoodBadge mood={mood} size={64} />}
+      {mood && !isShort && <MoodBadge mood={mood} size={64} />}
       <View className="mb-1 gap-1">
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isShort ? 'headline' : 'display'}>
           {'What’s affecting\nyour mood?'}
         </Text>
         <Text color="textSecondary">Pick any triggers, or none.</Text>
