@@ -34,6 +34,7 @@ const EXPECTED_USAGE_KEYS = [
 const IOS_ONLY_PACKAGES = [
   '@kingstinct/react-native-healthkit',
   'backup-exclusion',
+  'share-sheet',
   'react-native-nitro-modules',
   'react-native-watch-connectivity',
 ];

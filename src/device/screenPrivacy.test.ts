@@ -1,5 +1,7 @@
+import { dismissBrowser } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
+import { dismissShareSheet } from '../../modules/share-sheet';
 import { createScreenPrivacy } from './screenPrivacy';
 
 const mockWindow = { hasSecureFlag: false, blurIntensity: 0 };
@@ -10,6 +12,11 @@ jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
   allowScreenCapture: async () => (mockWindow.hasSecureFlag = false),
   enableAppSwitcherProtection: async (intensity: number) => (mockWindow.blurIntensity = intensity),
   disableAppSwitcherProtection: async () => (mockWindow.blurIntensity = 0),
+}));
+
+jest.mock('../../modules/share-sheet', () => ({ dismissShareSheet: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  dismissBrowser: jest.fn().mockRejectedValue(new Error('WebBrowserNotOpenException')),
 }));
 
 function createForPlatform(platform: 'ios' | 'android') {
@@ -40,4 +47,16 @@ test('sets the flag again on a recreated Android activity', async () => {
   await screenPrivacy.setProtectionEnabled(true);
 
   expect(mockWindow.hasSecureFlag).toBe(true);
+});
+
+test.each([
+  ['ios', 1],
+  ['android', 0],
+] as const)('on %s, dismisses the share sheet and the browser %d times', (platform, callCount) => {
+  jest.clearAllMocks();
+
+  createForPlatform(platform).dismissNativeModals();
+
+  expect(dismissShareSheet).toHaveBeenCalledTimes(callCount);
+  expect(dismissBrowser).toHaveBeenCalledTimes(callCount);
 });

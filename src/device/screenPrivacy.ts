@@ -4,8 +4,10 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
+import { dismissBrowser } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
+import { dismissShareSheet } from '../../modules/share-sheet';
 import type { ScreenPrivacy } from '../services/screenPrivacy';
 
 const MAX_BLUR_INTENSITY = 1;
@@ -25,6 +27,10 @@ export function createScreenPrivacy(): ScreenPrivacy {
       // the flag, and adds a duplicate observer on iOS. Disabling first avoids both.
       await disableProtection();
       if (isEnabled) await enableProtection();
+    },
+    dismissNativeModals() {
+      // On Android both belong to another app. dismissBrowser rejects if no page is open.
+      if (Platform.OS === 'ios') Promise.allSettled([dismissShareSheet(), dismissBrowser()]);
     },
   };
 }

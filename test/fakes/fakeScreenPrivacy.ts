@@ -11,5 +11,6 @@ export function createFakeScreenPrivacy(): FakeScreenPrivacy {
     async setProtectionEnabled(isEnabled) {
       state.isProtectionEnabled = isEnabled;
     },
+    dismissNativeModals() {},
   };
 }

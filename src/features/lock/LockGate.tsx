@@ -43,7 +43,7 @@ function useScreenProtection(isEnabled: boolean): void {
 
 /** While locked, unmounts `children`: a native picker or dialog would draw above a mere overlay. */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
-  const { clock, lifecycle } = useServices();
+  const { clock, lifecycle, screenPrivacy } = useServices();
   const { isLockEnabled } = useSettings();
   const [isAuthenticated, setIsAuthenticated] = useState(!isLockEnabled);
   const [isActive, setIsActive] = useState(true);
@@ -73,6 +73,11 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (isLocked || isCovered) dismissToast();
   }, [isLocked, isCovered]);
+
+  // An open share sheet would hand the exported journal to whoever holds the phone.
+  useEffect(() => {
+    if (isLocked) screenPrivacy.dismissNativeModals();
+  }, [isLocked, screenPrivacy]);
 
   return (
     <AttemptCounterProvider>
