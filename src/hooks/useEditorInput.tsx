@@ -26,16 +26,18 @@ export function useOpenEditors(): OpenEditors {
   return useRequiredContext(OpenEditorsContext, 'OpenEditorsContext');
 }
 
-/** Like useState, for a screen's form. If it has changed, it survives the lock. */
+/** Like useState, for a screen's form. While it is not `initialInput`, it survives the lock. */
 export function useEditorInput<Input>(
   initialInput: Input,
 ): [Input, Dispatch<SetStateAction<Input>>] {
   const route = useRoute();
   const openEditors = useOpenEditors();
-  const [firstInput] = useState(() => (openEditors.get(route.key)?.input as Input) ?? initialInput);
-  const [input, setInput] = useState(firstInput);
+  const [input, setInput] = useState(
+    () => (openEditors.get(route.key)?.input as Input) ?? initialInput,
+  );
   useEffect(() => {
-    if (input !== firstInput) openEditors.set(route.key, { route, input });
-  }, [firstInput, input, openEditors, route]);
+    if (input === initialInput) openEditors.delete(route.key);
+    else openEditors.set(route.key, { route, input });
+  }, [initialInput, input, openEditors, route]);
   return [input, setInput];
 }

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { enterText, openTab, press } from '../actions';
+import { createPickedFile } from '../fakes/fakeFileTransfer';
+import { openBackup, pressAndWait, shareFile } from '../fileActions';
 import { enterPasscode, renderLockedApp } from '../lockActions';
 
 async function openEditor(tabName, buttonName) {
@@ -52,4 +54,34 @@ test('a saved editor does not reopen', async () => {
   await lockAndUnlock();
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('a backup picked after 60 s in the picker is previewed after unlocking', async () => {
+  const { services, leaveAndReturn } = await renderLockedApp({ checkIns: [{}] });
+  await enterPasscode();
+  await openBackup();
+  const backupText = await shareFile(services, 'Back up');
+  await press('Restore from a backup');
+  let closePicker;
+  services.fileTransfer.pickFile = async (readFile) => {
+    await new Promise((resolve) => (closePicker = resolve));
+    return readFile(createPickedFile('picked.json', backupText));
+  };
+  await pressAndWait('Choose a backup file');
+
+  await leaveAndReturn(60_000);
+  await act(async () => closePicker());
+  await enterPasscode();
+
+  expect(screen.getByText('picked.json')).toBeOnTheScreen();
+});
+
+test('locking dismisses the share sheet and other native modals', async () => {
+  const { services, leaveAndReturn } = await renderLockedApp();
+  await enterPasscode();
+  const dismissSpy = jest.spyOn(services.screenPrivacy, 'dismissNativeModals');
+
+  await leaveAndReturn(60_000);
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });

@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import type { Backup, RecordCounts } from '../../domain/backup';
 import { useBusyState } from '../../hooks/useBusyState';
+import { useEditorInput } from '../../hooks/useEditorInput';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -39,10 +40,21 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
   const { isOnboardingDone } = useSettings();
   const { isBusy, runWhileBusy } = useBusyState();
   const [step, setStep] = useState<RestoreStep>({ name: 'file', errorMessage: null });
+  // Time in Android's picker counts as background, so the result can arrive while the app is locked.
+  const [pickResult, setPickResult] = useEditorInput<Promise<RestoreStep | null> | null>(null);
+  useEffect(() => {
+    pickResult?.then((nextStep) => nextStep && setStep(nextStep));
+  }, [pickResult]);
 
   async function chooseFile(): Promise<void> {
-    const nextStep = await pickBackup(fileTransfer);
-    if (nextStep) setStep(nextStep);
+    const result = pickBackup(fileTransfer);
+    setPickResult(result);
+    if ((await result) === null) setPickResult(null);
+  }
+
+  function showResult(addedCounts: RecordCounts): void {
+    setPickResult(null);
+    setStep({ name: 'result', addedCounts });
   }
 
   const isFirstStep = step.name === 'file';
@@ -72,7 +84,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
           backup={step.backup}
           exitButton={exitButton}
           pickButton={pickButton}
-          onRestore={(addedCounts) => setStep({ name: 'result', addedCounts })}
+          onRestore={showResult}
         />
       );
     case 'result':
