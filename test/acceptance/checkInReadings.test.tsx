@@ -174,13 +174,25 @@ test.each([0, 2500])(
   },
 );
 
-test('a draft saved the next morning does not get the steps of the night before', async () => {
+test('a draft that was left open for hours gets current readings', async () => {
+  const { database, services, leaveAndReturn } = await renderWithPermissions();
+  await press('Good');
+  services.health.state.steps = 300;
+  services.location.state.location = { latitude: 47.6, longitude: -122.3, placeName: 'Seattle' };
+
+  await leaveAndReturn(14 * 60 * 60_000);
+  await press('Save');
+
+  expect(listAllCheckIns(database)).toMatchObject([{ steps: 300, placeName: 'Seattle' }]);
+});
+
+test('a draft saved just after midnight does not get the steps of the day before', async () => {
   const { database, leaveAndReturn } = await renderWithPermissions({
-    now: '2027-01-10T23:50:00-08:00',
+    now: '2027-01-10T23:58:00-08:00',
   });
   await press('Good');
 
-  await leaveAndReturn(7 * 60 * 60_000);
+  await leaveAndReturn(5 * 60_000);
   await press('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ localDate: '2027-01-11', steps: null }]);

@@ -30,6 +30,17 @@ test('tapping a suggestion creates and selects it in the same position', async (
   expect(listChipLabels()).toEqual(['Add Work', 'Sleep', 'Add Friends']);
 });
 
+test('a created suggestion keeps its position after Back and Next', async () => {
+  await renderApp();
+  await openTriggerStep();
+  await press('Add Friends');
+
+  await press('Back');
+  await press('Next');
+
+  expect(listChipLabels()).toEqual(['Add Work', 'Add Sleep', 'Friends']);
+});
+
 test('triggers are ordered by use', async () => {
   await renderApp({
     triggerNames: ['Reading', 'Music'],

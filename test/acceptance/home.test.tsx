@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { logMood } from '../actions';
 import { advanceTime, renderApp } from '../renderApp';
 
 const LATE_EVENING = { now: '2027-01-10T23:59:30-08:00', checkIns: [{ mood: 4 }] };
@@ -53,6 +54,15 @@ test('rolls over after midnight passed in the background', async () => {
   await leaveAndReturn(7 * 60 * 60_000);
 
   expect(screen.getByText('No check-ins yet today.')).toBeOnTheScreen();
+});
+
+test('the low-mood sheet is gone on the next day', async () => {
+  const { leaveAndReturn } = await renderApp();
+  await logMood('Low');
+
+  await leaveAndReturn(14 * 60 * 60_000);
+
+  expect(screen.queryByText('That sounds hard')).not.toBeOnTheScreen();
 });
 
 test('times follow a change to the 24-hour clock', async () => {

@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { MoodBadge } from '../../components/artwork/MoodIcon';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { useLocalDate } from '../../hooks/useClockValue';
 import type { DraftStore } from './draftStore';
 import { useLatestDraft } from './LatestDraftProvider';
 
 function DraftSupportSheet({ draftStore }: { draftStore: DraftStore }): ReactNode {
   const navigation = useNavigation();
-  const mood = useStore(draftStore, (draft) => (draft.isSupportSheetOpen ? draft.mood : null));
+  const today = useLocalDate();
+  const mood = useStore(draftStore, (draft) =>
+    draft.supportOfferDate === today ? draft.mood : null,
+  );
 
-  function closeSheet(): void {
-    draftStore.setState({ isSupportSheetOpen: false });
-  }
+  const closeSheet = useCallback(
+    () => draftStore.setState({ supportOfferDate: null }),
+    [draftStore],
+  );
+  useEffect(() => navigation.addListener('blur', closeSheet), [closeSheet, navigation]);
 
   function openTab(screen: 'SelfCare' | 'Resources'): void {
     closeSheet();

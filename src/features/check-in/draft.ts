@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { LocalDate } from '../../domain/calendar';
 import {
   EMPTY_LOCATION,
@@ -14,14 +16,18 @@ import type { CheckInParamList } from '../../navigation/routes';
 
 export const STEPS: (keyof CheckInParamList)[] = ['MoodStep', 'TriggerStep', 'DetailsStep'];
 
+const MAX_READING_AGE_MS = 30 * millisecondsInMinute;
+
 export interface Draft {
   id: string;
   /** The stored check-in that is being edited, or null for a new one. */
   original: CheckIn | null;
   status: 'open' | 'saved' | 'discarded';
   step: keyof CheckInParamList;
-  /** The local date on which the flow opened and the readings were requested. */
-  openedOn: LocalDate;
+  /** When the flow opened, which is when the steps and location were requested. */
+  openedAt: RecordedTime;
+  /** The user's trigger names on opening, most used first. The chips keep this order. */
+  initialTriggerNames: string[];
   mood: Mood | null;
   /** Null until a time is chosen: a new check-in then takes the time of Save. */
   time: RecordedTime | null;
@@ -35,16 +41,20 @@ export interface Draft {
   location: CheckInLocation | null;
   isLocationPending: boolean;
   isLocationIncluded: boolean;
-  isSupportSheetOpen: boolean;
+  /** The date on which Home offers support after a low mood, until the offer is dismissed. */
+  supportOfferDate: LocalDate | null;
 }
 
-export function createDraft(id: string, openedOn: LocalDate): Draft {
+export type DraftOpening = Pick<Draft, 'openedAt' | 'initialTriggerNames'>;
+
+export function createDraft(id: string, { openedAt, initialTriggerNames }: DraftOpening): Draft {
   return {
     id,
     original: null,
     status: 'open',
     step: 'MoodStep',
-    openedOn,
+    openedAt,
+    initialTriggerNames,
     mood: null,
     time: null,
     triggerIds: [],
@@ -56,14 +66,14 @@ export function createDraft(id: string, openedOn: LocalDate): Draft {
     location: null,
     isLocationPending: false,
     isLocationIncluded: false,
-    isSupportSheetOpen: false,
+    supportOfferDate: null,
   };
 }
 
-export function createEditDraft(original: CheckIn, openedOn: LocalDate): Draft {
+export function createEditDraft(original: CheckIn, opening: DraftOpening): Draft {
   const { createdAt, timeZoneOffsetMinutes, latitude, longitude, placeName } = original;
   return {
-    ...createDraft(original.id, openedOn),
+    ...createDraft(original.id, opening),
     original,
     mood: original.mood,
     time: { createdAt, timeZoneOffsetMinutes },
@@ -77,19 +87,25 @@ export function createEditDraft(original: CheckIn, openedOn: LocalDate): Draft {
   };
 }
 
-export function isMovedToEarlierDay({ original, time, openedOn }: Draft): boolean {
-  return original === null && time !== null && getLocalDate(time) < openedOn;
+export function isMovedToEarlierDay({ original, time, openedAt }: Draft): boolean {
+  return original === null && time !== null && getLocalDate(time) < getLocalDate(openedAt);
 }
 
 /** The steps of a new check-in on `localDate`. A count applies only to the day it was read on. */
 export function getStepsForDate(draft: Draft, localDate: LocalDate): number | null {
-  return localDate === draft.openedOn ? draft.steps : null;
+  return localDate === getLocalDate(draft.openedAt) ? draft.steps : null;
 }
 
 /** The location of a new check-in on `localDate`. An earlier day gets none. */
 export function getLocationForDate(draft: Draft, localDate: LocalDate): CheckInLocation {
-  const isApplicable = draft.isLocationIncluded && localDate >= draft.openedOn;
+  const isApplicable = draft.isLocationIncluded && localDate >= getLocalDate(draft.openedAt);
   return (isApplicable && draft.location) || EMPTY_LOCATION;
+}
+
+/** A new draft without a chosen time is saved at `now`, which old readings do not describe. */
+export function areReadingsOutdated({ status, time, openedAt }: Draft, now: RecordedTime): boolean {
+  const ageMs = Date.parse(now.createdAt) - Date.parse(openedAt.createdAt);
+  return status === 'open' && time === null && ageMs > MAX_READING_AGE_MS;
 }
 
 export function getNoteError(note: string): string | null {
@@ -111,10 +127,10 @@ export function getDraftError(draft: Draft): string | null {
 
 /** A mood or time alone is one tap to enter again, so a new draft is closed without a question. */
 export function hasUnsavedInput(draft: Draft): boolean {
-  const { original, openedOn, mood, time } = draft;
+  const { original, mood, time } = draft;
   const baseline = original
-    ? createEditDraft(original, openedOn)
-    : { ...createDraft(draft.id, openedOn), mood, time };
+    ? createEditDraft(original, draft)
+    : { ...createDraft(draft.id, draft), mood, time };
   return (
     draft.mood !== baseline.mood ||
     draft.time?.createdAt !== baseline.time?.createdAt ||

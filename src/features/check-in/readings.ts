@@ -1,6 +1,7 @@
 import { findCheckIn, upsertCheckIn } from '../../db/checkIns';
 import { getSettings } from '../../db/settings';
 import type { WriteDatabase } from '../../hooks/useDatabaseWrite';
+import type { Services } from '../../services/services';
 import type { Health } from '../../services/health';
 import type { Location } from '../../services/location';
 import { getLocationForDate, getStepsForDate } from './draft';
@@ -9,7 +10,7 @@ import type { DraftStore } from './draftStore';
 // Save waits for neither request. A result that arrives after Save goes to the stored check-in,
 // unless that was deleted meanwhile.
 
-export async function requestSteps(
+async function requestSteps(
   draftStore: DraftStore,
   health: Health,
   writeDatabase: WriteDatabase,
@@ -38,4 +39,14 @@ export async function requestLocation(
     if (!checkIn || !getSettings(database).isLocationEnabled) return;
     upsertCheckIn(database, { ...checkIn, ...getLocationForDate(draft, checkIn.localDate) });
   }, 'Your check-in is saved, but its location couldn’t be added.');
+}
+
+export function requestReadings(
+  draftStore: DraftStore,
+  { health, location }: Pick<Services, 'health' | 'location'>,
+  writeDatabase: WriteDatabase,
+): void {
+  requestSteps(draftStore, health, writeDatabase);
+  if (draftStore.getState().isLocationIncluded)
+    requestLocation(draftStore, location, writeDatabase);
 }

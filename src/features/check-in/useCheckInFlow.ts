@@ -1,58 +1,70 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { createStore } from 'zustand';
 
 import { getSettings } from '../../db/settings';
+import { listTriggers } from '../../db/triggers';
 import type { CheckIn } from '../../domain/checkIn';
 import type { Mood } from '../../domain/mood';
-import { getLocalDate } from '../../domain/recordedTime';
 import { dismissToast } from '../../hooks/toasts';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { useServices } from '../../hooks/useServices';
 import { getCurrentTime } from '../../services/clock';
-import { createDraft, createEditDraft, type Draft } from './draft';
+import {
+  createDraft,
+  createEditDraft,
+  hasUnsavedInput,
+  type Draft,
+  type DraftOpening,
+} from './draft';
 import type { DraftStore } from './draftStore';
 import { useLatestDraft } from './LatestDraftProvider';
-import { requestLocation, requestSteps } from './readings';
+import { requestReadings } from './readings';
 
 interface CheckInFlowActions {
   startCheckIn(mood?: Mood): void;
   editCheckIn(checkIn: CheckIn): void;
 }
 
-/** Returns the ways into the flow. A draft that is still open is shown, never replaced. */
+/** Returns the ways into the flow. */
 export function useCheckInFlow(): CheckInFlowActions {
   const navigation = useNavigation();
-  const { clock, crypto, health, location } = useServices();
+  const services = useServices();
   const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
   const latestDraft = useLatestDraft();
 
-  /** Returns the store of `draft`, or null if another draft is still open. */
+  function getOpening(): DraftOpening {
+    const initialTriggerNames = listTriggers(database).map(({ name }) => name);
+    return { openedAt: getCurrentTime(services.clock), initialTriggerNames };
+  }
+
+  /** Returns the store of `draft`, or null if the flow is open with a draft that must be kept. */
   function openFlow(draft: Draft): DraftStore | null {
-    const isDraftOpen = latestDraft.getState().draftStore?.getState().status === 'open';
-    const draftStore = isDraftOpen ? null : createStore(() => draft);
-    if (draftStore) latestDraft.setState({ draftStore });
+    const previousDraft = latestDraft.getState().draftStore?.getState();
+    const isFlowOpen = previousDraft?.status === 'open';
+    // An untouched edit gives way, or a tapped reminder would lead to overwriting an old check-in.
+    if (isFlowOpen && (!previousDraft.original || hasUnsavedInput(previousDraft))) return null;
+
+    const draftStore = createStore(() => draft);
+    latestDraft.setState({ draftStore });
     // The previous check-in's Undo would reopen a second draft.
     dismissToast();
-    navigation.navigate('CheckInFlow');
+    navigation.dispatch(StackActions[isFlowOpen ? 'replace' : 'push']('CheckInFlow'));
     return draftStore;
   }
 
   return {
     startCheckIn(mood) {
-      const { isLocationEnabled } = getSettings(database);
       const draftStore = openFlow({
-        ...createDraft(crypto.createUuid(), getLocalDate(getCurrentTime(clock))),
+        ...createDraft(services.crypto.createUuid(), getOpening()),
         mood: mood ?? null,
-        isLocationIncluded: isLocationEnabled,
+        isLocationIncluded: getSettings(database).isLocationEnabled,
       });
-      if (!draftStore) return;
-      requestSteps(draftStore, health, writeDatabase);
-      if (isLocationEnabled) requestLocation(draftStore, location, writeDatabase);
+      if (draftStore) requestReadings(draftStore, services, writeDatabase);
     },
     editCheckIn(checkIn) {
-      openFlow(createEditDraft(checkIn, getLocalDate(getCurrentTime(clock))));
+      openFlow(createEditDraft(checkIn, getOpening()));
     },
   };
 }

@@ -27,7 +27,7 @@ export function useSaveDraft(): () => void {
     const { id } = draftStore.getState();
     const errorMessage = 'Couldn’t undo. Your check-in is still saved.';
     if (!writeDatabase((database) => deleteCheckIn(database, id), errorMessage)) return;
-    draftStore.setState({ status: 'open', step: 'MoodStep', isSupportSheetOpen: false });
+    draftStore.setState({ status: 'open', step: 'MoodStep', supportOfferDate: null });
     rootNavigation?.navigate('CheckInFlow');
   }
 
@@ -49,9 +49,8 @@ export function useSaveDraft(): () => void {
       showSuccessToast('Check-in updated');
       return;
     }
-    const time = draft.time ?? now;
-    const isSupportSheetOpen = isLowMood(mood) && getLocalDate(time) === getLocalDate(now);
-    draftStore.setState({ status: 'saved', isSupportSheetOpen });
+    const supportOfferDate = isLowMood(mood) ? getLocalDate(draft.time ?? now) : null;
+    draftStore.setState({ status: 'saved', supportOfferDate });
     showSuccessToast('Check-in saved', { label: 'Undo', onPress: undoSave });
     analytics.track('check_in_saved');
   };

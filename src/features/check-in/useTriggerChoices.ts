@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { listTriggers, upsertTrigger } from '../../db/triggers';
 import { normalizeTriggerName, type Trigger } from '../../domain/trigger';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -23,9 +21,8 @@ interface TriggerChoices {
 }
 
 /** Suggestions stay until the user has as many triggers of their own, archived ones included. */
-function listInitialNames(triggers: Trigger[]): string[] {
-  const names = triggers.map(({ name }) => name);
-  return triggers.length < SUGGESTED_NAMES.length ? [...names, ...SUGGESTED_NAMES] : names;
+function appendSuggestions(names: string[]): string[] {
+  return names.length < SUGGESTED_NAMES.length ? [...names, ...SUGGESTED_NAMES] : names;
 }
 
 export function useTriggerChoices(): TriggerChoices {
@@ -35,10 +32,10 @@ export function useTriggerChoices(): TriggerChoices {
   const originalIds = useDraft((draft) => draft.original?.triggerIds);
   const triggers = useDatabaseQuery(listTriggers);
   // The order is fixed on opening, so no chip moves under the thumb. New triggers go last.
-  const [initialNames] = useState(() => listInitialNames(triggers));
+  const initialNames = useDraft((draft) => draft.initialTriggerNames);
 
   const choicesByKey = new Map<string, TriggerChoice>();
-  for (const name of initialNames) {
+  for (const name of appendSuggestions(initialNames)) {
     const key = normalizeTriggerName(name);
     choicesByKey.set(key, { key, name, trigger: null });
   }
