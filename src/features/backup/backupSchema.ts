@@ -8,6 +8,17 @@ import {
   MAX_SLEEP_HOURS,
   SLEEP_STEP_HOURS,
 } from '../../domain/checkIn';
+import {
+  allowNull,
+  createChoiceSchema,
+  createListSchema,
+  createNumberSchema,
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+  timestampSchema,
+} from '../../domain/fieldSchemas';
 import { MOODS } from '../../domain/mood';
 import { MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES } from '../../domain/recordedTime';
 import { ALL_WEEKDAYS } from '../../domain/reminder';
@@ -20,17 +31,6 @@ import {
 } from '../../domain/resource';
 import { MAX_TASK_TITLE_LENGTH } from '../../domain/task';
 import { getTriggerNameError, MAX_TRIGGER_NAME_LENGTH } from '../../domain/trigger';
-import {
-  allowNull,
-  createChoiceSchema,
-  createListSchema,
-  createNumberSchema,
-  createTextSchema,
-  idSchema,
-  localDateSchema,
-  localTimeSchema,
-  timestampSchema,
-} from './fieldSchemas';
 
 const checkInSchema = v.pipe(
   v.object({

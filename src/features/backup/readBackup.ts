@@ -1,6 +1,6 @@
 import { MAX_BACKUP_SIZE_BYTES, MAX_BACKUP_SIZE_MB, type Backup } from '../../domain/backup';
+import { CSV_HEADER } from '../../domain/csvHeader';
 import type { PickedFile } from '../../services/fileTransfer';
-import { CSV_HEADER } from '../export/csv';
 import { FOREIGN_FILE_MESSAGE, InvalidBackupError, validateBackup } from './validateBackup';
 
 const SPREADSHEET_FILE_NAME = /\.(csv|tsv|xlsx?|numbers|ods)$/i;

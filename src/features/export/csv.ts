@@ -1,5 +1,6 @@
 import { selectExportPages, type ExportRow } from '../../db/exportRows';
 import type { DateRange, LocalDate } from '../../domain/calendar';
+import { CSV_HEADER } from '../../domain/csvHeader';
 import { getLocalTime } from '../../domain/recordedTime';
 import type { Database } from '../../services/database';
 import type { OutgoingFile } from '../../services/fileTransfer';
@@ -9,9 +10,6 @@ export interface CsvOptions {
   includesNotes: boolean;
   includesPlaces: boolean;
 }
-
-export const CSV_HEADER =
-  'date,time,mood,triggers,energy,sleep_hours,steps,place,latitude,longitude,note';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';

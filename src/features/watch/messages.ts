@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
+import { createNumberSchema, timestampSchema } from '../../domain/fieldSchemas';
 import { MOODS } from '../../domain/mood';
 import { MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES } from '../../domain/recordedTime';
 import type { Trigger } from '../../domain/trigger';
-import { createNumberSchema, timestampSchema } from '../backup/fieldSchemas';
 
 // docs/watch.md defines these messages.
 

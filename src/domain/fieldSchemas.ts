@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
-import { getLengthError } from '../../domain/text';
+import { getLengthError } from './text';
 
-// Each message completes the sentence "Its “field” …" that the user sees.
+// Validates the fields of backup files and watch messages. A refused restore shows each message
+// after the name of its field.
 
 const MAX_ID_LENGTH = 100;
 
