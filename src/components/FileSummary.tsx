@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CaptionedTitle } from './CaptionedTitle';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 interface FileSummaryProps {
   icon: IconName;
@@ -19,12 +19,7 @@ export function FileSummary({ icon, title, detail }: FileSummaryProps): ReactNod
       className="flex-row items-center gap-3 rounded-card bg-primaryTint p-4"
     >
       <Icon name={icon} size={28} color="primary" />
-      <View className="flex-1">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
-      </View>
+      <CaptionedTitle title={title} caption={detail} />
     </View>
   );
 }

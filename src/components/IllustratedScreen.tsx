@@ -5,7 +5,8 @@ import { useScreenSize } from '../hooks/useScreenSize';
 import type { ColorToken } from '../theme/colors';
 import { Landscape } from './artwork/Landscape';
 import { NavigationHeader } from './Headers';
-import { Icon, type IconName } from './Icon';
+import { HeroIcon } from './HeroIcon';
+import type { IconName } from './Icon';
 import { Screen } from './Screen';
 import { Text } from './Text';
 
@@ -23,13 +24,7 @@ interface IllustratedScreenProps {
 function Hero({ artwork }: Pick<IllustratedScreenProps, 'artwork'>): ReactNode {
   return (
     <View className="items-center pt-1">
-      {typeof artwork === 'string' ? (
-        <View className="h-18 w-18 items-center justify-center rounded-full bg-surface">
-          <Icon name={artwork} size={34} color="primary" />
-        </View>
-      ) : (
-        artwork
-      )}
+      {typeof artwork === 'string' ? <HeroIcon name={artwork} size="medium" /> : artwork}
       <Landscape className="-mt-7" />
     </View>
   );

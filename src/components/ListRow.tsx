@@ -12,8 +12,6 @@ interface RowContentProps {
   /** A short status at the end of the row. With large text it wraps below the title. */
   value?: string;
   icon?: IconName;
-  /** Replaces the icon badge. */
-  leading?: ReactNode;
   isTitleStrong?: boolean;
   tone?: 'primary' | 'danger';
 }
@@ -25,13 +23,12 @@ function RowContent({
   subtitle,
   value,
   icon,
-  leading,
   isTitleStrong = false,
   tone = 'primary',
 }: RowContentProps): ReactNode {
   return (
     <>
-      {leading ?? (icon && <IconBadge name={icon} tone={tone} />)}
+      {icon && <IconBadge name={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink">
           <Text

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { HeroIcon } from '../../components/HeroIcon';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
-import { OnboardingArtwork, OnboardingPoint, OnboardingScreen } from './OnboardingScreen';
+import { OnboardingPoint } from './OnboardingPoint';
+import { OnboardingScreen } from './OnboardingScreen';
 
 export function HealthRequestScreen({ navigation }: RootScreenProps<'HealthRequest'>): ReactNode {
   const { status, requestPermission } = usePermission(useServices().health);
@@ -22,7 +24,7 @@ export function HealthRequestScreen({ navigation }: RootScreenProps<'HealthReque
     <OnboardingScreen
       stepNumber={1}
       skyColor="moodTint4"
-      artwork={<OnboardingArtwork icon="footsteps-outline" />}
+      artwork={<HeroIcon name="footsteps-outline" size="large" />}
       overline="Optional"
       title={'See how moving\nand mood line up'}
       footer={

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { HeroIcon } from '../../components/HeroIcon';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
-import { OnboardingArtwork, OnboardingPoint, OnboardingScreen } from './OnboardingScreen';
+import { OnboardingPoint } from './OnboardingPoint';
+import { OnboardingScreen } from './OnboardingScreen';
 
 export function LocationRequestScreen({
   navigation,
@@ -23,7 +25,7 @@ export function LocationRequestScreen({
     <OnboardingScreen
       stepNumber={2}
       skyColor="moodTint2"
-      artwork={<OnboardingArtwork icon="location-outline" />}
+      artwork={<HeroIcon name="location-outline" size="large" />}
       overline="Optional"
       title={'Remember where\nyou were'}
       footer={

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Landscape } from '../../components/artwork/Landscape';
 import { BackButton, HeaderBar } from '../../components/Headers';
-import { Icon, IconBadge, type IconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { StepIndicator } from '../../components/StepIndicator';
 import { Text } from '../../components/Text';
@@ -62,35 +61,5 @@ export function OnboardingScreen({
       </View>
       {children}
     </Screen>
-  );
-}
-
-export function OnboardingArtwork({ icon }: { icon: IconName }): ReactNode {
-  return (
-    <View className="h-28 w-28 items-center justify-center rounded-full bg-surface">
-      <Icon name={icon} size={54} color="primary" />
-    </View>
-  );
-}
-
-interface OnboardingPointProps {
-  icon: IconName;
-  title: string;
-  text: string;
-  trailing?: ReactNode;
-}
-
-export function OnboardingPoint({ icon, title, text, trailing }: OnboardingPointProps): ReactNode {
-  return (
-    <View className="flex-row items-center gap-3 py-0.5">
-      <IconBadge name={icon} />
-      <View accessible className="flex-1">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {text}
-        </Text>
-      </View>
-      {trailing}
-    </View>
   );
 }

@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { HeroIcon } from '../../components/HeroIcon';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
-import { OnboardingArtwork, OnboardingPoint, OnboardingScreen } from './OnboardingScreen';
+import { OnboardingPoint } from './OnboardingPoint';
+import { OnboardingScreen } from './OnboardingScreen';
 import { useFinishOnboarding } from './useFinishOnboarding';
 
 export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOffer'>): ReactNode {
@@ -18,7 +20,7 @@ export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOff
     <OnboardingScreen
       stepNumber={3}
       skyColor="moodTint1"
-      artwork={<OnboardingArtwork icon="lock-closed-outline" />}
+      artwork={<HeroIcon name="lock-closed-outline" size="large" />}
       overline="Optional"
       title={'Keep it for\nyour eyes only'}
       footer={

@@ -6,7 +6,8 @@ import { Button } from '../../components/Button';
 import { Switch } from '../../components/Switch';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
-import { OnboardingPoint, OnboardingScreen } from './OnboardingScreen';
+import { OnboardingPoint } from './OnboardingPoint';
+import { OnboardingScreen } from './OnboardingScreen';
 import { useFinishOnboarding } from './useFinishOnboarding';
 
 export function PrivacyNoteScreen({ navigation }: RootScreenProps<'PrivacyNote'>): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { SectionHeader } from '../../components/Headers';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 import { NOTIFICATION_TEXTS, type ReminderKind } from '../../domain/reminder';
 
 export function NotificationPreview({ kind }: { kind: ReminderKind }): ReactNode {
@@ -14,9 +14,7 @@ export function NotificationPreview({ kind }: { kind: ReminderKind }): ReactNode
       <ListCard>
         <ListRow icon="notifications-outline" title={title} subtitle={body} isTitleStrong />
       </ListCard>
-      <Text variant="caption" color="textSecondary" className="px-1">
-        Notifications never show your moods, notes or tasks.
-      </Text>
+      <Footnote>Notifications never show your moods, notes or tasks.</Footnote>
     </>
   );
 }

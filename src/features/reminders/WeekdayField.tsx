@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Footnote } from '../../components/Footnote';
 import { SectionHeader } from '../../components/Headers';
 import { Text } from '../../components/Text';
 import { FieldError } from '../../components/TextField';
@@ -61,9 +62,7 @@ export function WeekdayField({ weekdays, onChange }: WeekdayFieldProps): ReactNo
       {weekdays.length === 0 ? (
         <FieldError message="Choose at least one day." />
       ) : (
-        <Text variant="caption" color="textSecondary" className="px-1">
-          {formatWeekdays(weekdays, locale)}
-        </Text>
+        <Footnote>{formatWeekdays(weekdays, locale)}</Footnote>
       )}
     </>
   );

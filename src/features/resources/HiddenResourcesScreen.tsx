@@ -3,10 +3,10 @@ import { Fragment, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
 import { NavigationHeader, SectionHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { unhideResource } from '../../db/resources';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -49,9 +49,7 @@ export function HiddenResourcesScreen({
         </Fragment>
       ))}
       {hiddenGroups.length > 0 ? (
-        <Text variant="caption" color="textSecondary" className="px-1">
-          Tap the eye to put a resource back in its list.
-        </Text>
+        <Footnote>Tap the eye to put a resource back in its list.</Footnote>
       ) : (
         <EmptyState title="Nothing is hidden" message="Every resource is back in its list.">
           <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />

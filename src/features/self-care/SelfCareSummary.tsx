@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { CaptionedTitle } from '../../components/CaptionedTitle';
 import { Card } from '../../components/Card';
 import { Icon, IconBadge } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { listChecklistTasks } from '../../db/tasks';
 import { getChecklistProgress, type ChecklistTask } from '../../domain/task';
@@ -40,12 +39,7 @@ export function SelfCareSummary(): ReactNode {
         ) : (
           <ProgressRing {...progress} size={BADGE_SIZE} />
         )}
-        <View className="flex-1">
-          <Text variant="bodyStrong">Self-care today</Text>
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        </View>
+        <CaptionedTitle title="Self-care today" caption={subtitle} />
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Touchable>
     </Card>

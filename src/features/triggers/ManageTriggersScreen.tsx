@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
 import { NavigationHeader, SectionHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { listTriggers } from '../../db/triggers';
 import type { Trigger } from '../../domain/trigger';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -27,11 +27,7 @@ function TriggerSection({ title, caption, triggers }: TriggerSectionProps): Reac
           <TriggerRow key={trigger.id} trigger={trigger} />
         ))}
       </ListCard>
-      {caption && (
-        <Text variant="caption" color="textSecondary" className="px-1">
-          {caption}
-        </Text>
-      )}
+      {caption && <Footnote>{caption}</Footnote>}
     </>
   );
 }
