@@ -5,12 +5,12 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { IllustratedScreen } from '../../components/IllustratedScreen';
 import { ListRow } from '../../components/ListRow';
+import { ShareButton } from '../../components/ShareButton';
 import { countStoredRecords } from '../../db/backupRecords';
 import { updateSettings } from '../../db/settings';
 import { hasRecords, MAX_BACKUP_SIZE_MB } from '../../domain/backup';
 import { showErrorToast } from '../../hooks/toasts';
 import { useAnalytics } from '../../hooks/useAnalytics';
-import { useBusyState } from '../../hooks/useBusyState';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
@@ -33,7 +33,6 @@ function BackupButton({ isEmpty }: { isEmpty: boolean }): ReactNode {
   const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
   const analytics = useAnalytics();
-  const { isBusy, runWhileBusy } = useBusyState();
 
   async function shareBackup(): Promise<void> {
     const now = getCurrentTime(clock);
@@ -50,13 +49,13 @@ function BackupButton({ isEmpty }: { isEmpty: boolean }): ReactNode {
     );
   }
 
-  if (isEmpty) return <Button label="Nothing to back up" isDisabled onPress={shareBackup} />;
   return (
-    <Button
-      label={isBusy ? 'Backing up…' : 'Back up'}
-      icon="share-outline"
-      isBusy={isBusy}
-      onPress={() => runWhileBusy(shareBackup)}
+    <ShareButton
+      label="Back up"
+      busyLabel="Backing up…"
+      emptyLabel="Nothing to back up"
+      isEmpty={isEmpty}
+      onShare={shareBackup}
     />
   );
 }

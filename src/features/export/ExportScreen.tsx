@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { DateTimeRow } from '../../components/DateTimeRow';
 import { FileSummary } from '../../components/FileSummary';
@@ -9,10 +8,10 @@ import { SwitchRow } from '../../components/ListRow';
 import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { ShareButton } from '../../components/ShareButton';
 import { countExportRows, getJournalRange } from '../../db/exportRows';
 import { showErrorToast } from '../../hooks/toasts';
 import { useAnalytics } from '../../hooks/useAnalytics';
-import { useBusyState } from '../../hooks/useBusyState';
 import { useLocalDate } from '../../hooks/useClockValue';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -33,7 +32,6 @@ function ExportButton({ options, isEmpty }: { options: CsvOptions; isEmpty: bool
   const database = useDatabase();
   const analytics = useAnalytics();
   const today = useLocalDate();
-  const { isBusy, runWhileBusy } = useBusyState();
 
   async function shareCsv(): Promise<void> {
     try {
@@ -44,13 +42,13 @@ function ExportButton({ options, isEmpty }: { options: CsvOptions; isEmpty: bool
     }
   }
 
-  if (isEmpty) return <Button label="Nothing to export" isDisabled onPress={shareCsv} />;
   return (
-    <Button
-      label={isBusy ? 'Exporting…' : 'Export'}
-      icon="share-outline"
-      isBusy={isBusy}
-      onPress={() => runWhileBusy(shareCsv)}
+    <ShareButton
+      label="Export"
+      busyLabel="Exporting…"
+      emptyLabel="Nothing to export"
+      isEmpty={isEmpty}
+      onShare={shareCsv}
     />
   );
 }
