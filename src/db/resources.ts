@@ -1,5 +1,6 @@
 import type { UserResource } from '../domain/resource';
 import type { Database } from '../services/database';
+import { selectColumn } from './bulk';
 
 const SELECT_RESOURCES = 'SELECT id, title, type, value, note, createdAt FROM resources';
 
@@ -29,9 +30,7 @@ export function deleteUserResource(database: Database, id: string): void {
 
 /** The result may hold ids of bundled resources that a later release has removed. */
 export function listHiddenResourceIds(database: Database): string[] {
-  return database
-    .getAllSync<{ id: string }>('SELECT bundledResourceId AS id FROM hiddenResources', [])
-    .map(({ id }) => id);
+  return selectColumn<string>(database, 'bundledResourceId', 'hiddenResources');
 }
 
 export function hideResource(database: Database, bundledResourceId: string): void {

@@ -1,6 +1,7 @@
 import { sanitizeLine } from '../domain/text';
 import { normalizeTriggerName, type Trigger } from '../domain/trigger';
 import type { Database } from '../services/database';
+import { selectValue } from './bulk';
 import type { Row } from './rows';
 
 /** Returns every trigger, archived ones included, most used first. */
@@ -21,14 +22,13 @@ export function upsertTrigger(
   database: Database,
   trigger: Pick<Trigger, 'id' | 'name' | 'createdAt'>,
 ): string {
-  const [row] = database.getAllSync<{ id: string }>(
+  return selectValue<string>(
+    database,
     `INSERT INTO triggers (id, name, normalizedName, createdAt) VALUES (?, ?, ?, ?)
      ON CONFLICT (normalizedName) DO UPDATE SET isArchived = 0
      RETURNING id`,
     [trigger.id, sanitizeLine(trigger.name), normalizeTriggerName(trigger.name), trigger.createdAt],
   );
-  if (!row) throw new Error(`The upsert of trigger ${trigger.id} returned no row`);
-  return row.id;
 }
 
 /** Throws if `name` duplicates the name of another trigger. */
