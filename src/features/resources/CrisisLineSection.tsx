@@ -6,9 +6,10 @@ import { Text } from '../../components/Text';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { BundledResourceList } from './BundledResourceList';
 import { HelpNowButton } from './HelpNowButton';
-import { RegionPicker, useRegion } from './RegionPicker';
+import { RegionPicker } from './RegionPicker';
 import { listCrisisLines } from './regions';
 import { useHiddenResources } from './useHiddenResources';
+import { useRegion } from './useRegion';
 
 export function CrisisLineSection({ regionCode }: { regionCode: string | null }): ReactNode {
   const updateSettings = useUpdateSettings();

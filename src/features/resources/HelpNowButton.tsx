@@ -6,9 +6,10 @@ import { ListCard } from '../../components/Card';
 import { SectionHeader } from '../../components/Headers';
 import { Sheet } from '../../components/Sheet';
 import { EmergencyBanner } from './EmergencyBanner';
-import { RegionPicker, useRegion } from './RegionPicker';
+import { RegionPicker } from './RegionPicker';
 import { listCrisisLines } from './regions';
 import { ResourceRow } from './ResourceRow';
+import { useRegion } from './useRegion';
 
 function CrisisLines({ initialRegionCode }: { initialRegionCode: string | null }): ReactNode {
   // A change is not stored, because whoever holds a locked phone can make it.

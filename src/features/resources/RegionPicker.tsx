@@ -8,14 +8,8 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLocale } from '../../hooks/useLocale';
-import { getRegion, REGIONS, type Region } from './regions';
-
-/** Returns the region of `regionCode`, or the device's region if it is null. */
-export function useRegion(regionCode: string | null): Region {
-  const deviceRegionCode = useLocale().regionCode;
-  return getRegion(regionCode ?? deviceRegionCode);
-}
+import { REGIONS } from './regions';
+import { useRegion } from './useRegion';
 
 interface RegionOptionProps {
   name: string;

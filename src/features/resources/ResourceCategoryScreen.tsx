@@ -10,9 +10,9 @@ import { BundledResourceList } from './BundledResourceList';
 import { EmergencyBanner } from './EmergencyBanner';
 import { getHelpCategory } from './helpCategories';
 import { HelpNowButton } from './HelpNowButton';
-import { useRegion } from './RegionPicker';
 import { listCategoryResources } from './regions';
 import { useHiddenResources } from './useHiddenResources';
+import { useRegion } from './useRegion';
 
 export function ResourceCategoryScreen({
   navigation,

@@ -11,9 +11,9 @@ import { useSettings } from '../../hooks/useSettings';
 import { CrisisLineSection } from './CrisisLineSection';
 import { EmergencyBanner } from './EmergencyBanner';
 import { HELP_CATEGORIES } from './helpCategories';
-import { useRegion } from './RegionPicker';
 import { listCategoryResources, type Region } from './regions';
 import { useHiddenResources } from './useHiddenResources';
+import { useRegion } from './useRegion';
 import { UserResourceSection } from './UserResourceSection';
 
 function HelpCategorySection({ region }: { region: Region }): ReactNode {
