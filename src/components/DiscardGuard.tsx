@@ -6,7 +6,7 @@ import { ConfirmationSheet } from './ConfirmationSheet';
 interface DiscardGuardProps {
   isActive: boolean;
   title: string;
-  /** Checked when the user leaves. If it returns false, the screen closes without a question. */
+  /** Checked when the user leaves. If it returns false, the screen closes without confirmation. */
   hasUnsavedInput?(): boolean;
   onDiscard?(): void;
 }

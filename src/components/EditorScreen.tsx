@@ -13,7 +13,7 @@ interface EditorScreenProps {
   hasUnsavedInput: boolean;
   /** The screen closes if the result is true. */
   onSave(): boolean | Promise<boolean>;
-  /** Adds a delete button that asks first. The screen closes if `onDelete` returns true. */
+  /** Adds a delete button with a confirmation. The screen closes if `onDelete` returns true. */
   deletion?: { label: string; question: string; message: string; onDelete(): boolean };
   children: ReactNode;
 }
@@ -30,7 +30,7 @@ export function EditorScreen({
   const [status, setStatus] = useState<'editing' | 'saving' | 'finished'>('editing');
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  // Leaving in an effect lets the DiscardGuard deactivate first.
+  // Calling goBack in an effect lets the DiscardGuard deactivate first.
   useEffect(() => {
     if (status === 'finished') navigation.goBack();
   }, [navigation, status]);

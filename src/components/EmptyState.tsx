@@ -11,7 +11,7 @@ import { Text } from './Text';
 interface EmptyStateProps {
   title: string;
   message: string;
-  /** The weather of the artwork. */
+  /** Selects the artwork and its background tint. */
   mood?: Mood;
   /** The action that the user can take. */
   children?: ReactNode;

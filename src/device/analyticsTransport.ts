@@ -17,7 +17,7 @@ export function createAnalyticsTransport(url: string | undefined): AnalyticsTran
           { timeout: TIMEOUT_MS, withCredentials: false },
         )
         .catch(() => {
-          // A lost count is not worth a retry or a message.
+          // Delivery is best effort: a failed request is neither retried nor reported.
         });
     },
   };

@@ -9,7 +9,7 @@ import {
 
 import type { Biometrics } from '../services/biometrics';
 
-/** The system's prompt has already told the user about these. */
+/** Errors that the system prompt has already displayed, or that the user caused. */
 const DECLINED_ERRORS: LocalAuthenticationError[] = [
   'user_cancel',
   'system_cancel',
@@ -30,7 +30,7 @@ export function createBiometrics(): Biometrics {
     async authenticate() {
       const result = await authenticateAsync({
         promptMessage: 'Unlock Clearing',
-        // Whoever knows the phone's passcode must not get into the journal with it.
+        // The device passcode must not unlock the app.
         disableDeviceFallback: true,
         fallbackLabel: '',
         biometricsSecurityLevel: 'strong',

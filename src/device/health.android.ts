@@ -37,18 +37,18 @@ async function readSteps(clock: Clock): Promise<number | null> {
 export function createHealth(clock: Clock): Health {
   // Health Connect stops prompting after two refusals and does not report that state. After any
   // refusal the status is therefore "denied", which offers the link to its settings.
-  let wasRequestRefused = false;
+  let wasRequestDenied = false;
   return {
     async getPermissionStatus() {
       if (!(await initializeClient())) return 'unavailable';
       if (includesReadSteps(await getGrantedPermissions())) return 'granted';
-      return wasRequestRefused ? 'denied' : 'undetermined';
+      return wasRequestDenied ? 'denied' : 'undetermined';
     },
     async requestPermission() {
       if (!(await initializeClient())) return 'unavailable';
       const permissions = await requestPermission([{ accessType: 'read', recordType: 'Steps' }]);
-      wasRequestRefused = !includesReadSteps(permissions);
-      return wasRequestRefused ? 'denied' : 'granted';
+      wasRequestDenied = !includesReadSteps(permissions);
+      return wasRequestDenied ? 'denied' : 'granted';
     },
     getStepsSinceMidnight: () => resolveWithTimeout(readSteps(clock), STEPS_TIMEOUT_MS),
     async openSettings() {

@@ -95,7 +95,7 @@ export function createNotifier(): Notifier {
       function reportTap({ notification }: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
         // One tap can arrive both as an event and as the last response. A repeating notification
-        // keeps its identifier, so the delivery date tells two taps apart.
+        // keeps its identifier, so the delivery date distinguishes two taps.
         const tapKey = `${notification.request.identifier} ${notification.date}`;
         if (reportedTapKeys.has(tapKey)) return;
         reportedTapKeys.add(tapKey);

@@ -46,7 +46,7 @@ export function addFailedAttempt(attempts: Attempts, now: Date): Attempts {
     : createLockout(failedAttemptCount, LOCKOUT_DURATION_MS, now);
 }
 
-/** Returns `attempts` one COUNTDOWN_INTERVAL_MS later, or further on if the clock says so. */
+/** Returns `attempts` one COUNTDOWN_INTERVAL_MS later, or later if `now` has advanced further. */
 export function advanceCountdown(attempts: Attempts, now: Date): Attempts {
   const { failedAttemptCount, lockedUntil } = attempts;
   const clockRemainingMs = getMsUntil(lockedUntil, now);

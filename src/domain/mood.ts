@@ -13,7 +13,7 @@ export function isLowMood(mood: Mood): boolean {
   return mood <= 2;
 }
 
-/** Returns the mood that stands for `averageMood`, which is between 1 and 5. */
+/** Rounds `averageMood`, which is between 1 and 5, to a Mood. */
 export function getNearestMood(averageMood: number): Mood {
   return Math.round(averageMood) as Mood;
 }

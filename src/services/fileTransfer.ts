@@ -1,7 +1,7 @@
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  /** Consumed in one synchronous pass, so no database write can fall between two chunks. */
+  /** Consumed in one synchronous pass, so no database write can occur between two chunks. */
   chunks: Iterable<Uint8Array<ArrayBuffer>>;
 }
 

@@ -73,7 +73,7 @@ function validateReferences(backup: Backup): void {
   }
 }
 
-/** Checks all of the parsed JSON `document`. Throws InvalidBackupError at the first fault. */
+/** Checks all of the parsed JSON `document`. Throws InvalidBackupError at the first error. */
 export function validateBackup(document: unknown): Backup {
   validateHeader(document);
   const result = v.safeParse(backupSchema, document, { abortEarly: true });

@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useNotificationState } from './ReminderProvider';
 
-/** Says why reminders are off. Before the first prompt, it shows only if `hasReminder`. */
+/** Reports a missing permission. While it is "undetermined", renders only if `hasReminder`. */
 export function PermissionBanner({ hasReminder }: { hasReminder: boolean }): ReactNode {
   const { permissionStatus, isBlocked, requestPermission } = useNotificationState();
   const openSystemSettings = useOpenSystemSettings();

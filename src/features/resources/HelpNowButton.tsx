@@ -12,7 +12,7 @@ import { ResourceRow } from './ResourceRow';
 import { useRegion } from './useRegion';
 
 function CrisisLines({ initialRegionCode }: { initialRegionCode: string | null }): ReactNode {
-  // A change is not stored, because whoever holds a locked phone can make it.
+  // A change is not persisted, because the lock screen offers it without authentication.
   const [regionCode, setRegionCode] = useState(initialRegionCode);
   const region = useRegion(regionCode);
   return (

@@ -26,7 +26,7 @@ export function ResourceMenu({ resource, actions }: ResourceMenuProps): ReactNod
   return (
     <View className="-ml-2 -mr-2.5">
       <IconButton
-        // One service can have several rows, which the action tells apart.
+        // One service can have several rows, so the label includes the action.
         label={`Options for ${resource.title}, ${formatAction(resource)}`}
         icon="ellipsis-horizontal"
         variant="muted"

@@ -19,7 +19,7 @@ export interface Region {
 // JSON imports widen `type` to string; regions.test.ts checks each entry.
 export const INTERNATIONAL_DIRECTORY = bundledResources.directory as BundledResource;
 
-/** Stands for every region that has no bundled lines. ZZ is the code for an unknown region. */
+/** The fallback for a region without bundled lines. ZZ is the code for an unknown region. */
 const OTHER_REGION: Region = {
   code: 'ZZ',
   name: 'Elsewhere',

@@ -2,12 +2,12 @@ import type { IconName } from '../../components/Icon';
 import type { Formatter } from '../../domain/formatter';
 import { getResourceTarget, type ResourceType } from '../../domain/resource';
 
-/** What bundled resources and the user's own have in common. */
+/** The fields that BundledResource and UserResource share. */
 export interface Resource {
   id: string;
   title: string;
   type: ResourceType;
-  /** As people write it, such as "(202) 555-0142" or "example.org". */
+  /** The display form, such as "(202) 555-0142" or "example.org". */
   value: string;
   note?: string;
   smsKeyword?: string;
@@ -48,6 +48,6 @@ export function formatSummary(resource: Resource, formatter: Formatter): string 
   const action = formatAction(resource);
   const details = [hours && formatHours(hours, formatter), note].filter(Boolean).join(' · ');
   if (details === '') return action;
-  const isShort = action.length + details.length <= MAX_SINGLE_LINE_LENGTH;
-  return `${action}${isShort ? ' · ' : '\n'}${details}`;
+  const fitsOneLine = action.length + details.length <= MAX_SINGLE_LINE_LENGTH;
+  return `${action}${fitsOneLine ? ' · ' : '\n'}${details}`;
 }

@@ -19,7 +19,7 @@ import { TaskIdeas } from './TaskIdeas';
 import { TaskRow } from './TaskRow';
 import { useChecklistActions } from './useChecklistActions';
 
-/** The list's pan gesture must lose to scrolling, except while a row is held. */
+/** Scrolling must activate before the list's pan gesture, except while a row is dragged. */
 const ACTIVATION_DISTANCES = { idle: 24, dragging: 1 };
 
 /** The order is saved when this spring ends, so it settles quickly. */
@@ -32,7 +32,7 @@ export function SelfCareScreen(): ReactNode {
   const tasks = useDatabaseQuery(listChecklistTasks, useLocalDate());
   const { addTask, toggleTask, moveTask } = useChecklistActions(tasks);
   const [isDragging, setIsDragging] = useState(false);
-  // The list leaves a dropped row where it fell, so it is remounted if the order was not saved.
+  // The list keeps its own order after a drop, so this key remounts it if the write failed.
   const [failedDropCount, setFailedDropCount] = useState(0);
 
   function openEditor(): void {

@@ -10,7 +10,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useNotificationState } from '../reminders/ReminderProvider';
 import { TaskCheckbox } from './TaskCheckbox';
 
-/** Without a hold, a scroll that starts on a handle would lift its row and never drop it. */
+/** Without this delay, a scroll that starts on a handle would begin a drag that never ends. */
 const HANDLE_HOLD_MS = 150;
 
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };

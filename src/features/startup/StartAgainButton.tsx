@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 
-/** The last resort on a screen that cannot open the journal. It asks before `onConfirm` erases. */
+/** Calls `onConfirm`, which erases the journal, after a confirmation. Used on error screens. */
 export function StartAgainButton({ onConfirm }: { onConfirm(): void }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -20,7 +20,7 @@ interface Dependencies {
   transport: Pick<WatchTransport, 'sendMessage'>;
 }
 
-/** Today's step count describes only a check-in that was made today, moments ago. */
+/** Adds today's step count if the check-in is dated today and within MAX_AGE_FOR_STEPS_MS. */
 async function attachSteps(
   { id, createdAt }: CheckIn,
   { database, clock, health }: Dependencies,
