@@ -20,8 +20,6 @@ const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
   /** Jan 10, 2027 */
   shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
-  /** January */
-  month: { month: 'long' },
   /** January 2027 */
   monthWithYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
