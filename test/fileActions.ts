@@ -37,3 +37,12 @@ export async function pickBackupFile({ fileTransfer }: FakeServices, text: strin
   fileTransfer.setPickedFile(createPickedFile('clearing-backup-20270109.json', text));
   await pressAndWait('Choose a backup file');
 }
+
+/** From Settings, shares an export and a backup, and stays on the backup screen. */
+export async function shareExportAndBackup() {
+  await press('Export');
+  await pressAndWait('Export');
+  await press('Back');
+  await press('Back up and restore');
+  await pressAndWait('Back up');
+}

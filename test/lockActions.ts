@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { enableTestPasscode, TEST_PASSCODE } from '../dev/testPasscode';
 import { press } from './actions';
-import { advanceTime, renderApp } from './renderApp';
+import { advanceTime, renderApp, type RenderOptions } from './renderApp';
 
-export const WRONG_PASSCODE = '0000';
+const WRONG_PASSCODE = '0000';
 
 /** Taps the digits of `passcode` and waits for the result. */
 export async function enterPasscode(passcode = TEST_PASSCODE) {
@@ -19,7 +19,7 @@ export async function enterWrongPasscodes(attemptCount: number) {
 }
 
 /** Like renderApp, with the lock on and TEST_PASSCODE as the passcode. */
-export function renderLockedApp(options: Parameters<typeof renderApp>[0] = {}) {
+export function renderLockedApp(options: RenderOptions = {}) {
   return renderApp({
     ...options,
     async prepare(services, database) {

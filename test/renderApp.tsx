@@ -13,7 +13,7 @@ import {
 } from './database';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 
-interface RenderOptions {
+export interface RenderOptions {
   now?: string;
   timeZone?: string;
   /** Starts without a database, so the app opens on onboarding. */

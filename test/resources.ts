@@ -5,7 +5,7 @@ import type { UserResource } from '../src/domain/resource';
 import type { Database } from '../src/services/database';
 import { openTab } from './actions';
 import { DEFAULT_NOW } from './database';
-import { renderApp } from './renderApp';
+import { renderApp, type RenderOptions } from './renderApp';
 
 export function seedResource(database: Database, fields: Partial<UserResource> = {}) {
   upsertUserResource(database, {
@@ -19,7 +19,7 @@ export function seedResource(database: Database, fields: Partial<UserResource> =
   });
 }
 
-export async function openResources(options?: Parameters<typeof renderApp>[0]) {
+export async function openResources(options?: RenderOptions) {
   const app = await renderApp(options);
   await openTab('Resources');
   return app;

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 
 import { getSettings } from '../../src/db/settings';
 import { createNotifier } from '../../src/device/notifier';
 import { addTrigger, enterText, logMood, openTab, openTriggerStep, press } from '../actions';
-import type { FakeServices } from '../fakes/createFakeServices';
+import { listEventNames } from '../analytics';
+import { shareExportAndBackup } from '../fileActions';
 import { renderApp } from '../renderApp';
 
 jest.mock('expo-notifications', () => ({
@@ -15,10 +15,6 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const MARKER = 'zqxmarker';
-
-function listEventNames({ analyticsTransport }: FakeServices) {
-  return analyticsTransport.events.map(({ name }) => name);
-}
 
 test('an event has exactly four fields', async () => {
   const { services, database } = await renderApp();
@@ -111,13 +107,7 @@ describe('marker text in every field', () => {
   async function runTrackedActions() {
     await press('Add reminder');
     await press('Save');
-    await press('Export');
-    await press('Export');
-    await screen.findByRole('button', { name: 'Export' });
-    await press('Back');
-    await press('Back up and restore');
-    await press('Back up');
-    await screen.findByRole('button', { name: 'Back up' });
+    await shareExportAndBackup();
   }
 
   test('reaches no analytics event and no notification', async () => {

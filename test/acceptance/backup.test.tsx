@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { BackupTooLargeError } from '../../src/features/backup/backupFile';
-import { press } from '../actions';
+import { openTab, press } from '../actions';
 import { listAllCheckIns } from '../database';
 import {
   openBackup,
-  openExport,
   openRestore,
   pickBackupFile,
   pressAndWait,
+  shareExportAndBackup,
   shareFile,
 } from '../fileActions';
 import { dumpTables } from '../journalFiles';
-import { renderApp } from '../renderApp';
+import { renderApp, type RenderOptions } from '../renderApp';
 import { createSampleBackup } from '../sampleBackup';
 
 const SAMPLE_TEXT = JSON.stringify(createSampleBackup());
@@ -78,7 +78,7 @@ describe('Back up', () => {
 });
 
 describe('Restore', () => {
-  async function renderRestore(options?: Parameters<typeof renderApp>[0]) {
+  async function renderRestore(options?: RenderOptions) {
     const app = await renderApp(options);
     await openRestore();
     return app;
@@ -201,11 +201,8 @@ describe('Restore', () => {
 
 test('Delete all data after an export, a backup and a restore leaves no cached file', async () => {
   const { services } = await renderApp({ checkIns: [{}] });
-  await openExport();
-  await pressAndWait('Export');
-  await press('Back');
-  await openBackup();
-  await pressAndWait('Back up');
+  await openTab('Settings');
+  await shareExportAndBackup();
   await press('Restore from a backup');
   await pickBackupFile(services, SAMPLE_TEXT);
   await pressAndWait('Restore');

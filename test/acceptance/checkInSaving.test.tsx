@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, logMood, openDetailsStep, openTab, openTriggerStep, press } from '../actions';
+import { listEventNames } from '../analytics';
 import { listAllCheckIns } from '../database';
 import { advanceTime, renderApp } from '../renderApp';
 
@@ -52,10 +53,7 @@ test('two quick taps on Save store one check-in and count one event', async () =
   });
 
   expect(listAllCheckIns(database)).toHaveLength(1);
-  expect(services.analyticsTransport.events.map(({ name }) => name)).toEqual([
-    'app_opened',
-    'check_in_saved',
-  ]);
+  expect(listEventNames(services)).toEqual(['app_opened', 'check_in_saved']);
 });
 
 test('Undo removes the check-in', async () => {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getSettings, updateSettings } from '../../src/db/settings';
 import { enterText, logMood, openDetailsStep, openTab, press } from '../actions';
 import { listAllCheckIns } from '../database';
+import { shareExportAndBackup } from '../fileActions';
 import { enterPasscode, enterWrongPasscodes, renderLockedApp } from '../lockActions';
 import { advanceTime, renderApp } from '../renderApp';
 
@@ -81,13 +82,7 @@ test('cancels the scheduled notifications', async () => {
 test('leaves no export or backup in the cache', async () => {
   const { services } = await renderApp({ checkIns });
   await openTab('Settings');
-  await press('Export');
-  await press('Export');
-  await screen.findByRole('button', { name: 'Export' });
-  await press('Back');
-  await press('Back up and restore');
-  await press('Back up');
-  await screen.findByRole('button', { name: 'Back up' });
+  await shareExportAndBackup();
   await press('Back');
   expect(services.fileTransfer.state.cachedFileNames).toHaveLength(2);
 

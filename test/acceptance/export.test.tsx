@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { logMood, pickDateTime, press } from '../actions';
 import { openExport, pressAndWait, shareFile } from '../fileActions';
 import { parseCsv } from '../journalFiles';
-import { advanceTime, renderApp } from '../renderApp';
+import { advanceTime, renderApp, type RenderOptions } from '../renderApp';
 
 const PRIVATE_CHECK_IN = {
   note: 'A private thought',
@@ -17,7 +17,7 @@ const SPREAD_CHECK_INS = ['2026-10-12', '2026-10-13', '2026-12-11', '2026-12-12'
   recordedAt: `${date}T12:00:00-08:00`,
 }));
 
-async function renderExport(options: Parameters<typeof renderApp>[0] = { checkIns: [{}] }) {
+async function renderExport(options: RenderOptions = { checkIns: [{}] }) {
   const app = await renderApp(options);
   await openExport();
   return app;

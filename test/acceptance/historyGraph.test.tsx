@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Circle, Path } from 'react-native-svg';
 
 import { logMood, openTab, press } from '../actions';
+import { listEventNames } from '../analytics';
 import type { CheckInSeed } from '../database';
 import { getCard, getTimeDaysAgo, listRowMoods } from '../historyActions';
 import { renderApp } from '../renderApp';
@@ -228,6 +229,6 @@ test('each visit to History counts one analytics event', async () => {
   await openTab('Home');
   await openTab('History');
 
-  const names = services.analyticsTransport.events.map(({ name }) => name);
+  const names = listEventNames(services);
   expect(names.filter((name) => name === 'history_viewed')).toHaveLength(2);
 });

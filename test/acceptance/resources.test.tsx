@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { hideResource } from '../../src/db/resources';
 import { openTab, press } from '../actions';
+import { listEventNames } from '../analytics';
 import { openResources } from '../resources';
 
 const EMERGENCY_TEXT = 'If you are in danger, call your local emergency number.';
@@ -192,5 +193,5 @@ test('using Resources sends no analytics event', async () => {
   await press('Veterans');
   await press('Get help now');
 
-  expect(services.analyticsTransport.events.map(({ name }) => name)).toEqual(['app_opened']);
+  expect(listEventNames(services)).toEqual(['app_opened']);
 });

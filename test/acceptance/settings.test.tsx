@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { getSettings } from '../../src/db/settings';
 import { logMood, openTab, press } from '../actions';
-import { renderApp } from '../renderApp';
+import { renderApp, type RenderOptions } from '../renderApp';
 
-async function openSettings(options?: Parameters<typeof renderApp>[0]) {
+async function openSettings(options?: RenderOptions) {
   const app = await renderApp(options);
   await openTab('Settings');
   return app;
