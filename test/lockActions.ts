@@ -32,3 +32,7 @@ export function renderLockedApp(options: RenderOptions = {}) {
 export function queryLockScreen() {
   return screen.queryByRole('heading', { name: 'Enter your passcode' });
 }
+
+export function expectHome() {
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+}
