@@ -50,7 +50,7 @@ describe('on loopback', () => {
     expect(handleRequest).toHaveBeenCalledTimes(1);
   });
 
-  test('returns at once from a server that hangs, and gives up after 5 s', async () => {
+  test('does not block on an unresponsive server, and times out after 5 s', async () => {
     const transport = await connectTransport(createServer());
     const post = jest.spyOn(axios, 'post');
 

@@ -164,7 +164,7 @@ describe('Restore', () => {
     expect(screen.getByText('Ready to restore')).toBeOnTheScreen();
   });
 
-  test('explains a truncated file, then accepts a whole one', async () => {
+  test('explains a truncated file, then accepts a complete one', async () => {
     const { services } = await renderRestore();
 
     await pickBackupFile(services, SAMPLE_TEXT.slice(0, -20));

@@ -79,7 +79,7 @@ test('late steps go to the check-in that requested them', async () => {
   ]);
 });
 
-test('late readings do not bring back an undone check-in', async () => {
+test('late readings do not reinsert an undone check-in', async () => {
   const { database } = await renderWithPermissions({ delayMs: 2500 });
   await logMood('Good');
   await press('Undo');

@@ -91,6 +91,7 @@ test('Undo works from another tab', async () => {
 test('Undo closes the low-mood sheet', async () => {
   await renderApp();
   await logMood('Awful');
+  expect(screen.getByText('That sounds hard')).toBeOnTheScreen();
 
   await press('Undo');
 
@@ -128,6 +129,7 @@ test('"Find someone to talk to" opens Resources', async () => {
 test('the Back button closes the low-mood sheet', async () => {
   const { services } = await renderApp();
   await logMood('Low');
+  expect(screen.getByText('That sounds hard')).toBeOnTheScreen();
 
   await act(async () => services.lifecycle.pressBackButton());
 
@@ -149,9 +151,10 @@ test('a failed write shows an error and keeps the input for a retry', async () =
   expect(listAllCheckIns(database)).toMatchObject([{ note: 'Keep this' }]);
 });
 
-test('the toast disappears by itself', async () => {
+test('the toast is dismissed after its timeout', async () => {
   await renderApp();
   await logMood('Good');
+  expect(screen.getByText('Check-in saved')).toBeOnTheScreen();
 
   await advanceTime(10_000);
 

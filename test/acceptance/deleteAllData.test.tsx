@@ -21,7 +21,7 @@ async function confirmDeletion() {
   await press('Delete everything');
 }
 
-test('returns to onboarding and leaves no trace in the database file', async () => {
+test('returns to onboarding and leaves no note text in the database file', async () => {
   const { services } = await renderApp({
     checkIns,
     prepare: (_, database) => database.execSync('PRAGMA secure_delete = OFF'),
@@ -116,7 +116,7 @@ test('keeps an analytics opt-out in force', async () => {
   expect(services.analyticsTransport.events).toEqual([]);
 });
 
-test('a location that arrives afterwards does not bring a check-in back', async () => {
+test('a location that arrives afterwards does not reinsert a check-in', async () => {
   const { database } = await renderApp({
     prepare: ({ location }) =>
       void Object.assign(location.state, { permissionStatus: 'granted', delayMs: 9000 }),

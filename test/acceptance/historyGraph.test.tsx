@@ -115,7 +115,7 @@ test.each(['Later period', 'Back to today'])('"%s" returns to the latest period'
   expect(screen.getByText('Daily average · Oct 13 – Jan 10')).toBeOnTheScreen();
 });
 
-test('the latest period moves on at midnight', async () => {
+test('the latest period advances at midnight', async () => {
   const { leaveAndReturn } = await openGraph([createSeed(0)]);
 
   await leaveAndReturn(12 * 3_600_000);
@@ -212,7 +212,7 @@ test('a day of an earlier month opens from the calendar', async () => {
   expect(listRowMoods()).toEqual(['Low']);
 });
 
-test('the period survives a look at the list', async () => {
+test('switching to the list and back keeps the period', async () => {
   await openGraph([createSeed(65)]);
   await press('Earlier period');
 

@@ -22,7 +22,7 @@ test("lists only today's check-ins, newest first", async () => {
   ]);
 });
 
-test('the dots speak the average mood of each of the last seven days', async () => {
+test('the label of the dots has the average mood of each of the last seven days', async () => {
   await renderApp({
     checkIns: [
       { recordedAt: '2027-01-03T12:00:00-08:00', mood: 1 },

@@ -22,7 +22,7 @@ test('an empty system schedule is rebuilt at launch, with no duplicates', async 
   expect(listSchedule(services.notifier)).toEqual(['08:00 1', '08:00 7', '20:30 daily']);
 });
 
-test('a launch schedules again what the system still lists', async () => {
+test('a launch reschedules a notification that is still pending', async () => {
   const { services, restartApp } = await renderWithPermission(seedReminder);
   services.notifier.calls.length = 0;
 
@@ -53,7 +53,7 @@ test('a 15:00 reminder set in Amsterdam is scheduled for 15:00 in New York', asy
   ]);
 });
 
-test('a check-in and a return to the app leave a correct schedule alone', async () => {
+test('a check-in and a return to the app do not change a correct schedule', async () => {
   const { services, leaveAndReturn } = await renderWithPermission(seedReminder);
   services.notifier.calls.length = 0;
 
@@ -73,7 +73,7 @@ test('a reminder that another feature deletes is cancelled', async () => {
   expect(listSchedule(services.notifier)).toEqual([]);
 });
 
-test('a reminder switched off during a slow schedule call ends up cancelled', async () => {
+test('a reminder switched off during a slow schedule call is cancelled', async () => {
   const { services } = await renderWithPermission((database) =>
     seedReminder(database, { isEnabled: false }),
   );

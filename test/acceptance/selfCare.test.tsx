@@ -52,7 +52,7 @@ test('unchecking deletes only today’s completion', async () => {
   expect(listCompletionDates(database)).toEqual(['2027-01-10']);
 });
 
-test('the progress card counts completions and praises a finished list', async () => {
+test('the progress card counts completions and has a message for a completed list', async () => {
   await openChecklist(['Stretch', 'Walk']);
 
   await press('Walk', 'checkbox');

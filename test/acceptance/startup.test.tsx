@@ -11,7 +11,7 @@ function renderWithOpenFailure(openFailure) {
   });
 }
 
-test('Retry opens the journal, whole, once the database is readable again', async () => {
+test('Retry opens the journal with its data once the database is readable again', async () => {
   const { services } = await renderWithOpenFailure('unreadable');
   expect(screen.getByText('Your journal didn’t open')).toBeOnTheScreen();
 

@@ -129,7 +129,7 @@ describe('the trigger list of the watch', () => {
     expect(listWatchTriggerNames(services)).toEqual(['Work']);
   });
 
-  test('catches up when the watch becomes available', async () => {
+  test('is updated when the watch becomes available', async () => {
     const { services } = await renderApp();
     await setReachable(services, false);
     await openTriggerStep();

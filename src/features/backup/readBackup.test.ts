@@ -47,8 +47,8 @@ describe('a file that was saved again', () => {
   });
 });
 
-describe('a file that is not a whole backup', () => {
-  test('is reported as cut short, whichever byte is its last', async () => {
+describe('a file that is not a complete backup', () => {
+  test('is reported as truncated at every length', async () => {
     const bytes = new TextEncoder().encode(sampleText);
 
     for (let length = 1; length < bytes.length; length += 1) {
@@ -70,7 +70,7 @@ describe('a file that is not a whole backup', () => {
       '\ufeffdate,time,mood,triggers,energy,sleep_hours,steps,place,latitude,longitude,note\r\n',
       'is a spreadsheet',
     ],
-  ])('is named: %s', async (_, name, content, expectedMessage) => {
+  ])('is rejected with its own message: %s', async (_, name, content, expectedMessage) => {
     await expect(readContent(content, name)).rejects.toThrow(expectedMessage);
   });
 
