@@ -16,7 +16,7 @@ export const SCENARIO_LABELS = {
   large: 'Large',
 };
 
-type Scenario = keyof typeof SCENARIO_LABELS;
+export type Scenario = keyof typeof SCENARIO_LABELS;
 
 const LARGE_CHECK_IN_COUNT = 10_000;
 

@@ -1,8 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
+import type { Scenario } from '../dev/scenarios';
 import type { FakeServices } from '../test/fakes/createFakeServices';
-
-export type Scenario = 'fresh' | 'empty' | 'sample' | 'locked' | 'large';
 
 const START_TIME = '2027-01-10T18:50:00-08:00';
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { openPreview, type Scenario } from './preview';
+import type { Scenario } from '../dev/scenarios';
+import { openPreview } from './preview';
 
 /** One screen, sheet or dialog in one state. Each is photographed and scanned with axe. */
 export interface ScreenState {

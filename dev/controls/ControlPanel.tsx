@@ -6,6 +6,7 @@ import { Text } from '../../src/components/Text';
 import type { ReminderKind } from '../../src/domain/reminder';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
 import { SCENARIO_LABELS } from '../scenarios';
+import { applyInBackground } from './applyInBackground';
 import { LockControls } from './LockControls';
 import { PanelButton, PanelChoice, PanelSection } from './PanelParts';
 import { WatchSimulator } from './WatchSimulator';
@@ -25,21 +26,14 @@ const PERMISSION_TITLES = {
 export function ControlPanel({ services }: { services: FakeServices }): ReactNode {
   const { clock, databaseStorage, lifecycle, links, notifier } = services;
 
-  /** Applies `change` as a user would: outside the app, which then returns to the foreground. */
-  function applyInBackground(change: () => void): void {
-    lifecycle.setState('background');
-    change();
-    lifecycle.setState('active');
-  }
-
   function leaveAndReturn(durationMs: number): void {
-    applyInBackground(() =>
+    applyInBackground(lifecycle, () =>
       Object.assign(clock.state, { offsetMs: clock.state.offsetMs + durationMs }),
     );
   }
 
   function tapReminder(kind: ReminderKind): void {
-    applyInBackground(() => notifier.fireTap(kind));
+    applyInBackground(lifecycle, () => notifier.fireTap(kind));
   }
 
   return (
@@ -70,7 +64,9 @@ export function ControlPanel({ services }: { services: FakeServices }): ReactNod
               return permissionStatus === 'requested' ? 'granted' : permissionStatus;
             }}
             onSelect={(permissionStatus) =>
-              applyInBackground(() => Object.assign(services[name].state, { permissionStatus }))
+              applyInBackground(lifecycle, () =>
+                Object.assign(services[name].state, { permissionStatus }),
+              )
             }
           />
         ))}

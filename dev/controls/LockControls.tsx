@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '../../src/components/Text';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
 import { TEST_PASSCODE } from '../testPasscode';
+import { applyInBackground } from './applyInBackground';
 import { PanelChoice, PanelSection } from './PanelParts';
 
 export function LockControls({ services }: { services: FakeServices }): ReactNode {
@@ -16,12 +17,9 @@ export function LockControls({ services }: { services: FakeServices }): ReactNod
         title="Enrolled biometrics"
         options={{ None: null, Face: 'face', Fingerprint: 'fingerprint' } as const}
         getValue={() => biometrics.state.enrolledType}
-        onSelect={(enrolledType) => {
-          // The app reads the enrollment when it returns from the phone's settings.
-          lifecycle.setState('background');
-          Object.assign(biometrics.state, { enrolledType });
-          lifecycle.setState('active');
-        }}
+        onSelect={(enrolledType) =>
+          applyInBackground(lifecycle, () => Object.assign(biometrics.state, { enrolledType }))
+        }
       />
       <PanelChoice
         title="Biometric prompt"

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { changeServices, enterText, pickDateTime, press } from '../preview';
+import { denyHealthAndLocation, makeWritesFail } from '../faults';
+import { enterText, pickDateTime, press } from '../preview';
 import type { ScreenState } from '../screenState';
 
 async function openTriggerStep(page: Page) {
@@ -82,10 +83,7 @@ export const checkInStates: ScreenState[] = [
     name: 'check-in-details-denied',
     scenario: 'empty',
     async open(page) {
-      await changeServices(page, ({ health, location }) => {
-        health.state.permissionStatus = 'denied';
-        location.state.permissionStatus = 'denied';
-      });
+      await denyHealthAndLocation(page);
       await openDetailsStep(page);
     },
   },
@@ -93,9 +91,7 @@ export const checkInStates: ScreenState[] = [
     name: 'check-in-save-error',
     scenario: 'sample',
     async open(page) {
-      await changeServices(page, ({ databaseStorage }) => {
-        databaseStorage.state.isWriteFailing = true;
-      });
+      await makeWritesFail(page);
       await openDetailsStep(page);
       await press(page, 'Save');
     },

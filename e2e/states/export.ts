@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createSampleBackup } from '../../test/sampleBackup';
+import { makeWritesFail } from '../faults';
 import { chooseBackupFile, downloadFile, openBackup, openExport } from '../fileActions';
 import { changeServices, pickDateTime, press } from '../preview';
 import type { ScreenState } from '../screenState';
@@ -98,9 +99,7 @@ export const exportStates: ScreenState[] = [
     scenario: 'empty',
     async open(page) {
       await openRestorePreview(page);
-      await changeServices(page, ({ databaseStorage }) => {
-        databaseStorage.state.isWriteFailing = true;
-      });
+      await makeWritesFail(page);
       await press(page, 'Restore');
     },
   },

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { makeWritesFail } from '../faults';
 import { seedHistory } from '../historySeeds';
-import { changeServices, enterText, openTab, pickDateTime, press } from '../preview';
+import { enterText, openTab, pickDateTime, press } from '../preview';
 import type { ScreenState } from '../screenState';
 
 type Step = (page: Page) => Promise<unknown>;
@@ -96,10 +97,7 @@ export const historyStates: ScreenState[] = [
   defineState(
     'detail-delete-error',
     'sample',
-    (page) =>
-      changeServices(page, ({ databaseStorage }) => {
-        databaseStorage.state.isWriteFailing = true;
-      }),
+    makeWritesFail,
     openFirstCheckIn,
     tap('Delete'),
     tap('Delete'),

@@ -8,11 +8,6 @@ async function openResources(page: Page, ...buttonNames: (string | RegExp)[]) {
   for (const name of buttonNames) await press(page, name);
 }
 
-async function openTriggers(page: Page, ...buttonNames: string[]) {
-  await openTab(page, 'Settings');
-  for (const name of [/^Manage triggers/, ...buttonNames]) await press(page, name);
-}
-
 async function chooseRegion(page: Page, name: string) {
   await openResources(page, /^Region, /);
   await press(page, name, 'radio');
@@ -137,38 +132,5 @@ export const resourceStates: ScreenState[] = [
     name: 'resources-help-now',
     scenario: 'empty',
     open: (page) => openResources(page, 'Veterans', 'Get help now'),
-  },
-  { name: 'triggers-empty', scenario: 'empty', open: (page) => openTriggers(page) },
-  { name: 'triggers-filled', scenario: 'sample', open: (page) => openTriggers(page) },
-  {
-    name: 'triggers-duplicate',
-    scenario: 'sample',
-    async open(page) {
-      await openTriggers(page);
-      await enterText(page, 'Add trigger', 'work');
-      await press(page, 'Add');
-    },
-  },
-  {
-    name: 'triggers-rename-error',
-    scenario: 'sample',
-    async open(page) {
-      await openTriggers(page, 'Rename Work');
-      await enterText(page, 'Name', 'sleep');
-      await press(page, 'Save');
-    },
-  },
-  {
-    name: 'triggers-delete-confirmation',
-    scenario: 'sample',
-    open: (page) => openTriggers(page, 'Delete Work'),
-  },
-  {
-    name: 'triggers-archived',
-    scenario: 'sample',
-    async open(page) {
-      await openTriggers(page, 'Delete Work', 'Delete');
-      await page.getByText(/^Archived triggers stay/).scrollIntoViewIfNeeded();
-    },
   },
 ];

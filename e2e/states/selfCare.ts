@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { changeServices, enterText, openTab, press } from '../preview';
+import { denyNotifications } from '../faults';
+import { enterText, openTab, press } from '../preview';
 import type { ScreenState } from '../screenState';
 
 const OPEN_TASKS = ['Ten minutes outside', 'Message a friend', 'Phone away by ten'];
@@ -17,23 +18,6 @@ async function openNewTask(page: Page) {
 async function openMedicationTask(page: Page) {
   await openChecklist(page);
   await press(page, /^Edit Take my medication/);
-}
-
-async function openNewReminder(page: Page) {
-  await openTab(page, 'Settings');
-  await press(page, 'Add reminder');
-}
-
-async function openStoredReminder(page: Page) {
-  await openTab(page, 'Settings');
-  await press(page, /^Edit reminder/);
-}
-
-function denyNotifications(page: Page) {
-  return changeServices(page, ({ lifecycle, notifier }) => {
-    notifier.state.permissionStatus = 'denied';
-    lifecycle.setState('active');
-  });
 }
 
 export const selfCareStates: ScreenState[] = [
@@ -87,60 +71,6 @@ export const selfCareStates: ScreenState[] = [
     async open(page) {
       await openMedicationTask(page);
       await press(page, 'Delete task');
-    },
-  },
-  { name: 'reminders-empty', scenario: 'empty', open: (page) => openTab(page, 'Settings') },
-  {
-    name: 'reminders-filled',
-    scenario: 'sample',
-    async open(page) {
-      await openNewReminder(page);
-      for (const day of ['Tuesday', 'Thursday', 'Sunday']) await press(page, day, 'checkbox');
-      await press(page, 'Save');
-    },
-  },
-  {
-    name: 'reminders-denied',
-    scenario: 'sample',
-    async open(page) {
-      await denyNotifications(page);
-      await openTab(page, 'Settings');
-    },
-  },
-  {
-    name: 'reminders-schedule-error',
-    scenario: 'sample',
-    async open(page) {
-      await changeServices(page, ({ notifier }) => {
-        notifier.schedule = () => Promise.reject(new Error('Service unavailable'));
-      });
-      await openNewReminder(page);
-      await press(page, 'Save');
-    },
-  },
-  {
-    name: 'reminders-editor-denied',
-    scenario: 'empty',
-    async open(page) {
-      await denyNotifications(page);
-      await openNewReminder(page);
-    },
-  },
-  { name: 'reminders-editor', scenario: 'empty', open: openNewReminder },
-  {
-    name: 'reminders-editor-error',
-    scenario: 'sample',
-    async open(page) {
-      await openStoredReminder(page);
-      for (const day of await page.getByRole('checkbox').all()) await day.click();
-    },
-  },
-  {
-    name: 'reminders-delete',
-    scenario: 'sample',
-    async open(page) {
-      await openStoredReminder(page);
-      await press(page, 'Delete reminder');
     },
   },
 ];

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { denyHealthAndLocation } from '../faults';
 import { enterPasscode, enterWrongPasscodes } from '../lockActions';
 import { changeServices, openTab, press, restartPreview } from '../preview';
 import type { ScreenState } from '../screenState';
@@ -103,10 +104,7 @@ function createPermissionStates(title: 'Health' | 'Location'): ScreenState[] {
       name: `${name}-denied`,
       scenario: 'empty',
       async open(page) {
-        await changeServices(page, ({ health, location }) => {
-          health.state.permissionStatus = 'denied';
-          location.state.permissionStatus = 'denied';
-        });
+        await denyHealthAndLocation(page);
         await openSetting(page, title);
       },
     },

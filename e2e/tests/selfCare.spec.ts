@@ -1,14 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import {
-  changeServices,
-  enterText,
-  openPreview,
-  openTab,
-  press,
-  restartPreview,
-  test,
-} from '../preview';
+import { makeWritesFail } from '../faults';
+import { enterText, openPreview, openTab, press, restartPreview, test } from '../preview';
 
 /** A person moves the row only after seeing it lift. */
 const REACTION_TIME_MS = 200;
@@ -72,9 +65,7 @@ test.describe('dragging', () => {
   });
 
   test('restores the order when the write fails', async ({ page }) => {
-    await changeServices(page, ({ databaseStorage }) => {
-      databaseStorage.state.isWriteFailing = true;
-    });
+    await makeWritesFail(page);
 
     await dragTask(page, WATER, OUTSIDE);
 
