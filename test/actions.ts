@@ -22,7 +22,7 @@ export async function openTab(name: string) {
 
 /** Replaces the text of the field that has the label `label`. */
 export async function enterText(label: Name, text: string) {
-  const field = screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
+  const field = screen.getAllByLabelText(label).find(({ type }) => String(type) === 'TextInput');
   await user.paste(field!, text);
   await advanceTime();
 }

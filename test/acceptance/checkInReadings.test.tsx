@@ -8,7 +8,7 @@ import { advanceTime, renderApp } from '../renderApp';
 const READINGS = { steps: 8412, latitude: 45.51, placeName: 'Riverside, Portland' };
 const NO_READINGS = { steps: null, latitude: null, longitude: null, placeName: null };
 
-function renderWithPermissions({ delayMs = 0, now = undefined } = {}) {
+function renderWithPermissions({ delayMs = 0, now }: { delayMs?: number; now?: string } = {}) {
   return renderApp({
     now,
     prepare({ health, location }) {

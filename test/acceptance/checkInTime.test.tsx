@@ -4,7 +4,7 @@ import { logMood, pickDateTime, press } from '../actions';
 import { listAllCheckIns } from '../database';
 import { renderApp } from '../renderApp';
 
-async function chooseTime(localDate, localTime) {
+async function chooseTime(localDate: string, localTime: string) {
   await press(/^Change time/);
   await pickDateTime('Date', localDate);
   await pickDateTime('Time', localTime);

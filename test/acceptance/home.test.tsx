@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { logMood } from '../actions';
-import { advanceTime, renderApp } from '../renderApp';
+import { advanceTime, renderApp, type RenderOptions } from '../renderApp';
 
-const LATE_EVENING = { now: '2027-01-10T23:59:30-08:00', checkIns: [{ mood: 4 }] };
+const LATE_EVENING: RenderOptions = { now: '2027-01-10T23:59:30-08:00', checkIns: [{ mood: 4 }] };
 
 test("lists only today's check-ins, newest first", async () => {
   await renderApp({

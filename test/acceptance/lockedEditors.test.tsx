@@ -5,7 +5,7 @@ import { createPickedFile } from '../fakes/fakeFileTransfer';
 import { openBackup, pressAndWait, shareFile } from '../fileActions';
 import { enterPasscode, renderLockedApp } from '../lockActions';
 
-async function openEditor(tabName, buttonName) {
+async function openEditor(tabName: string, buttonName: string) {
   const { leaveAndReturn } = await renderLockedApp();
   await enterPasscode();
   await openTab(tabName);

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { press } from '../actions';
+import type { FakeServices } from '../fakes/createFakeServices';
 import { renderApp } from '../renderApp';
 
-function listPermissionStatuses({ health, location }) {
+function listPermissionStatuses({ health, location }: FakeServices) {
   return [health.state.permissionStatus, location.state.permissionStatus];
 }
 

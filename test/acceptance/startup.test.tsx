@@ -4,7 +4,7 @@ import { press } from '../actions';
 import { listAllCheckIns } from '../database';
 import { renderApp } from '../renderApp';
 
-function renderWithOpenFailure(openFailure) {
+function renderWithOpenFailure(openFailure: 'unreadable' | 'missingKey') {
   return renderApp({
     checkIns: [{ mood: 4 }],
     prepare: ({ databaseStorage }) => void (databaseStorage.state.openFailure = openFailure),
