@@ -17,6 +17,7 @@ import { DatabaseGate } from './features/startup/DatabaseGate';
 import { LaunchTracker } from './features/startup/LaunchTracker';
 import { RenderErrorScreen } from './features/startup/RenderErrorScreen';
 import { WatchSync } from './features/watch/WatchSync';
+import { CurrentTimeProvider } from './hooks/useClockValue';
 import { OpenEditorsProvider } from './hooks/useEditorInput';
 import { LocaleProvider } from './hooks/useLocale';
 import { ServicesContext } from './hooks/useServices';
@@ -56,12 +57,14 @@ export function App({ services }: { services: Services }): ReactNode {
           <KeyboardProvider>
             <PaletteProvider>
               <LocaleProvider>
-                <StatusBar style="auto" />
-                <CacheCleanup />
-                <OverlayHost>
-                  <Journal />
-                </OverlayHost>
-                <ToastHost />
+                <CurrentTimeProvider>
+                  <StatusBar style="auto" />
+                  <CacheCleanup />
+                  <OverlayHost>
+                    <Journal />
+                  </OverlayHost>
+                  <ToastHost />
+                </CurrentTimeProvider>
               </LocaleProvider>
             </PaletteProvider>
           </KeyboardProvider>
