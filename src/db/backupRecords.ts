@@ -1,6 +1,7 @@
 import { createRecordCounts, type CollectionName, type RecordCounts } from '../domain/backup';
 import type { Database } from '../services/database';
-import { getTriggerListSql, selectColumn, selectJsonPages, selectValue } from './bulk';
+import { getTriggerListSql, selectJsonPages } from './bulk';
+import { selectColumn, selectValue } from './select';
 
 /** Returns the json_object() arguments that copy each of `columns` under its own name. */
 function listMembers(...columns: string[]): string {

@@ -1,4 +1,5 @@
-import type { Database, SqlParameters, SqlValue } from '../services/database';
+import type { Database, SqlValue } from '../services/database';
+import { selectValue } from './select';
 
 // On the phone, each statement, row and value crosses from JavaScript to native code separately.
 // These functions move a page of rows as one JSON string instead.
@@ -19,28 +20,6 @@ export function getTriggerListSql(column: 'id' | 'name'): string {
   return `json((SELECT json_group_array(triggers.${column})
     FROM checkInTriggers JOIN triggers ON triggers.rowId = triggerRowId
     WHERE checkInRowId = checkIns.rowId))`;
-}
-
-/** Runs `sql`, which must select exactly one row and one column, and returns that value. */
-export function selectValue<Value>(
-  database: Database,
-  sql: string,
-  parameters: SqlParameters = [],
-): Value {
-  const [row] = database.getAllSync<Record<string, Value>>(sql, parameters);
-  if (!row) throw new Error(`The query returned no row: ${sql}`);
-  return Object.values(row)[0]!;
-}
-
-/** Returns `expression` for each row of `source`, which is a table name or a subquery. */
-export function selectColumn<Value>(
-  database: Database,
-  expression: string,
-  source: string,
-  parameters: SqlParameters = [],
-): Value[] {
-  const sql = `SELECT json_group_array(${expression}) FROM ${source}`;
-  return JSON.parse(selectValue(database, sql, parameters));
 }
 
 /**

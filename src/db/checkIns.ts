@@ -3,6 +3,7 @@ import type { CheckIn, StoredCheckIn } from '../domain/checkIn';
 import { getLocalDate } from '../domain/recordedTime';
 import { normalizeSearchText } from '../domain/text';
 import type { Database, SqlParameters, SqlValue } from '../services/database';
+import { selectValue } from './select';
 
 export interface DailyMood {
   localDate: LocalDate;
@@ -57,6 +58,13 @@ export function listDailyMoods(database: Database, range: DateRange): DailyMood[
      WHERE localDate BETWEEN ? AND ? GROUP BY localDate ORDER BY localDate`,
     [range.startDate, range.endDate],
   );
+}
+
+/** Returns the range from the first check-in to the last, or null if there is none. */
+export function getJournalRange(database: Database): DateRange | null {
+  const startDate = selectValue<LocalDate | null>(database, 'SELECT min(localDate) FROM checkIns');
+  if (startDate === null) return null;
+  return { startDate, endDate: selectValue(database, 'SELECT max(localDate) FROM checkIns') };
 }
 
 /** Returns the columns of the checkIns row for `checkIn`, the derived ones included. */

@@ -1,6 +1,7 @@
 import type { DateRange, LocalDate } from '../domain/calendar';
 import type { Database } from '../services/database';
-import { getTriggerListSql, selectColumn, selectJsonPages, selectValue } from './bulk';
+import { getTriggerListSql, selectJsonPages } from './bulk';
+import { selectColumn } from './select';
 
 export type ExportRow = [
   localDate: LocalDate,
@@ -22,13 +23,6 @@ const EXPORT_ROW_JSON = `json_array(localDate, createdAt, timeZoneOffsetMinutes,
   energy, sleepHours, steps, placeName, latitude, longitude, note)`;
 
 const CHECK_INS_IN_RANGE = 'checkIns WHERE localDate BETWEEN ? AND ?';
-
-/** Returns the range from the first check-in to the last, or null if there is none. */
-export function getJournalRange(database: Database): DateRange | null {
-  const startDate = selectValue<LocalDate | null>(database, 'SELECT min(localDate) FROM checkIns');
-  if (startDate === null) return null;
-  return { startDate, endDate: selectValue(database, 'SELECT max(localDate) FROM checkIns') };
-}
 
 /** `dayCount` is the number of days in `range` that have a check-in. */
 export function countExportRows(

@@ -2,6 +2,7 @@ import type { DateRange, LocalDate } from '../domain/calendar';
 import { MOODS, type Mood } from '../domain/mood';
 import type { Database } from '../services/database';
 import type { DailyMood } from './checkIns';
+import { selectValue } from './select';
 
 export interface DaySummary extends DailyMood {
   /** From the day's last check-in that has steps. */
@@ -60,12 +61,12 @@ export function listTopTriggers(database: Database, range: DateRange): TriggerUs
 }
 
 export function countCheckInsWithTrigger(database: Database, range: DateRange): number {
-  const [row] = database.getAllSync<{ checkInCount: number }>(
-    `SELECT count(*) AS checkInCount FROM checkIns WHERE localDate BETWEEN ? AND ?
+  return selectValue(
+    database,
+    `SELECT count(*) FROM checkIns WHERE localDate BETWEEN ? AND ?
        AND EXISTS (SELECT 1 FROM checkInTriggers WHERE checkInRowId = checkIns.rowId)`,
     [range.startDate, range.endDate],
   );
-  return row?.checkInCount ?? 0;
 }
 
 /** Returns each trigger that occurs in `range`, with the dates on which it does. */

@@ -1,8 +1,8 @@
 import type { BackupRecords } from '../domain/backup';
 import { normalizeTriggerName } from '../domain/trigger';
 import type { Database } from '../services/database';
-import { selectColumn } from './bulk';
 import { listTriggers } from './triggers';
+import { selectColumn } from './select';
 
 export interface MissingRecords extends BackupRecords {
   /** Maps the id of each trigger in the backup to the id that it has, or will have, in the table. */

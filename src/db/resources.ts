@@ -1,6 +1,6 @@
 import type { UserResource } from '../domain/resource';
 import type { Database } from '../services/database';
-import { selectColumn } from './bulk';
+import { selectColumn } from './select';
 
 const SELECT_RESOURCES = 'SELECT id, title, type, value, note, createdAt FROM resources';
 

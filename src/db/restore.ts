@@ -2,9 +2,10 @@ import { countRecords, type BackupRecords, type RecordCounts } from '../domain/b
 import { sanitizeLine } from '../domain/text';
 import { normalizeTriggerName } from '../domain/trigger';
 import type { Database } from '../services/database';
-import { insertRows, selectValue } from './bulk';
+import { insertRows } from './bulk';
 import { toCheckInColumns } from './checkIns';
 import { findMissingRecords, type MissingRecords } from './missingRecords';
+import { selectValue } from './select';
 
 function insertTriggers(database: Database, { triggers }: MissingRecords): void {
   insertRows(database, 'triggers', triggers, ({ id, name, createdAt, isArchived }) => ({

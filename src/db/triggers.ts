@@ -1,8 +1,8 @@
 import { sanitizeLine } from '../domain/text';
 import { normalizeTriggerName, type Trigger } from '../domain/trigger';
 import type { Database } from '../services/database';
-import { selectValue } from './bulk';
 import type { Row } from './rows';
+import { selectValue } from './select';
 
 /** Returns every trigger, archived ones included, most used first. */
 export function listTriggers(database: Database): Trigger[] {

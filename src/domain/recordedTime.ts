@@ -55,18 +55,24 @@ export function toRecordedTime(instant: Date, timeZone: string): RecordedTime {
   };
 }
 
-function toWallClockString({ createdAt, timeZoneOffsetMinutes }: RecordedTime): string {
-  return new Date(
-    Date.parse(createdAt) + timeZoneOffsetMinutes * millisecondsInMinute,
-  ).toISOString();
+/** Returns a Date whose UTC fields are the wall-clock fields of the recorded time. */
+function toWallClock({ createdAt, timeZoneOffsetMinutes }: RecordedTime): Date {
+  return new Date(Date.parse(createdAt) + timeZoneOffsetMinutes * millisecondsInMinute);
+}
+
+// Export and restore format every check-in, and padding is far cheaper than toISOString().
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
 }
 
 export function getLocalDate(time: RecordedTime): LocalDate {
-  return toWallClockString(time).slice(0, 10);
+  const date = toWallClock(time);
+  return `${date.getUTCFullYear()}-${padNumber(date.getUTCMonth() + 1)}-${padNumber(date.getUTCDate())}`;
 }
 
 export function getLocalTime(time: RecordedTime): LocalTime {
-  return toWallClockString(time).slice(11, 16);
+  const date = toWallClock(time);
+  return `${padNumber(date.getUTCHours())}:${padNumber(date.getUTCMinutes())}`;
 }
 
 function toInstant(localDate: LocalDate, localTime: LocalTime, offsetMinutes: number): Date {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 interface BusyState {
   isBusy: boolean;
   /** Runs `work` once the busy state is on screen. Ignores the call while other work runs. */
-  runWhileBusy(work: () => void | Promise<void>): Promise<void>;
+  runWhileBusy(work: () => unknown): Promise<void>;
 }
 
 /** An animation frame callback runs before its paint, and a timer that it sets runs after. */
@@ -17,7 +17,7 @@ export function useBusyState(): BusyState {
   // A second tap can arrive before the render that disables the button.
   const isRunning = useRef(false);
 
-  async function runWhileBusy(work: () => void | Promise<void>): Promise<void> {
+  async function runWhileBusy(work: () => unknown): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);

@@ -1,5 +1,6 @@
 import type { SqlJsStatic } from 'sql.js';
 
+import { CONNECTION_PRAGMAS } from '../../src/db/migrate';
 import {
   MissingDatabaseKeyError,
   type Database,
@@ -36,7 +37,7 @@ export function createFakeDatabaseStorage(
     exportFile() {
       const bytes = connection.export();
       // export() reopens the connection, which resets its pragmas.
-      connection.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+      connection.exec(`${CONNECTION_PRAGMAS}; PRAGMA secure_delete = ON`);
       return bytes;
     },
     async openDatabase() {

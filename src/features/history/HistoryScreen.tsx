@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,7 +8,7 @@ import { PageTitle } from '../../components/Headers';
 import { useEdgePadding } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EMPTY_FILTER } from '../../db/checkInSearch';
-import { getJournalRange } from '../../db/exportRows';
+import { getJournalRange } from '../../db/checkIns';
 import type { DateRange } from '../../domain/calendar';
 import { useAnalytics } from '../../hooks/useAnalytics';
 import { useLocalDate } from '../../hooks/useClockValue';
@@ -43,6 +43,8 @@ export function HistoryScreen(): ReactNode {
   const today = useLocalDate();
   const historyRange = useDatabaseQuery(getJournalRange);
   const [view, setView] = useState<'graph' | 'list'>('graph');
+  // The control answers the tap at once, and the heavier view follows.
+  const shownView = useDeferredValue(view);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   useFocusEffect(useCallback(() => analytics.track('history_viewed'), [analytics]));
 
@@ -65,11 +67,13 @@ export function HistoryScreen(): ReactNode {
       {!bounds && <EmptyHistory />}
       {/* Hidden, not unmounted, so that the period and scroll position survive a look at the list. */}
       {bounds && (
-        <View className="flex-1" style={{ display: view === 'graph' ? 'flex' : 'none' }}>
+        <View className="flex-1" style={{ display: shownView === 'graph' ? 'flex' : 'none' }}>
           <GraphView {...bounds} onSelectTrigger={showTriggerInList} />
         </View>
       )}
-      {bounds && view === 'list' && <ListView {...bounds} filter={filter} onChange={setFilter} />}
+      {bounds && shownView === 'list' && (
+        <ListView {...bounds} filter={filter} onChange={setFilter} />
+      )}
     </View>
   );
 }

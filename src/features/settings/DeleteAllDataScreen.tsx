@@ -6,6 +6,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { NavigationHeader } from '../../components/Headers';
 import { IllustratedScreen } from '../../components/IllustratedScreen';
 import { ListRow } from '../../components/ListRow';
+import { useBusyState } from '../../hooks/useBusyState';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CurrentPasscodePrompt } from '../lock/CurrentPasscodePrompt';
@@ -16,11 +17,16 @@ const TITLE = 'Delete all data';
 export function DeleteAllDataScreen({ navigation }: RootScreenProps<'DeleteAllData'>): ReactNode {
   const { isLockEnabled } = useSettings();
   const deleteAllData = useDeleteAllData();
+  const { isBusy, runWhileBusy } = useBusyState();
   const [step, setStep] = useState<'explaining' | 'confirming' | 'verifying'>('explaining');
+
+  function runDeletion(): Promise<void> {
+    return runWhileBusy(deleteAllData);
+  }
 
   function confirmDeletion(): void {
     setStep(isLockEnabled ? 'verifying' : 'explaining');
-    if (!isLockEnabled) deleteAllData();
+    if (!isLockEnabled) runDeletion();
   }
 
   if (step === 'verifying') {
@@ -29,7 +35,7 @@ export function DeleteAllDataScreen({ navigation }: RootScreenProps<'DeleteAllDa
         header={<NavigationHeader title={TITLE} />}
         title="Enter your passcode"
         hint="Everything is deleted after the last digit."
-        onVerified={deleteAllData}
+        onVerified={runDeletion}
       />
     );
   }
@@ -40,7 +46,14 @@ export function DeleteAllDataScreen({ navigation }: RootScreenProps<'DeleteAllDa
       artwork="trash-outline"
       headline="Start again from nothing"
       message="This erases your check-ins, triggers, checklist, reminders, your own resources and your passcode from this phone. Files you have already shared stay where you sent them."
-      footer={<Button label={TITLE} variant="danger" onPress={() => setStep('confirming')} />}
+      footer={
+        <Button
+          label={TITLE}
+          variant="danger"
+          isBusy={isBusy}
+          onPress={() => setStep('confirming')}
+        />
+      }
     >
       <ListCard>
         <ListRow
