@@ -29,12 +29,12 @@ export async function openPreview(page: Page, scenario: Scenario) {
 
 type Role = Parameters<Page['getByRole']>[0];
 
-export async function press(page: Page, name: string | RegExp, role: Role = 'button') {
+export async function pressControl(page: Page, name: string | RegExp, role: Role = 'button') {
   await page.getByRole(role, { name, exact: true }).first().click();
 }
 
 export async function openTab(page: Page, name: string) {
-  await press(page, name, 'tab');
+  await pressControl(page, name, 'tab');
 }
 
 export async function enterText(page: Page, label: string, text: string) {
@@ -43,9 +43,9 @@ export async function enterText(page: Page, label: string, text: string) {
 
 /** Opens the DateTimeRow named `title` and picks `value`: YYYY-MM-DD or HH:mm. */
 export async function pickDateTime(page: Page, title: string, value: string) {
-  await press(page, new RegExp(`^${title}, `));
+  await pressControl(page, new RegExp(`^${title}, `));
   await page.getByLabel('Picker value').fill(value);
-  await press(page, 'Done');
+  await pressControl(page, 'Done');
 }
 
 /** Runs `change` in the page, so it cannot use variables of the test. */

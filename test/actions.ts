@@ -4,10 +4,12 @@ import { advanceTime } from './renderApp';
 
 type Name = string | RegExp;
 
+const PAINT_DELAY_MS = 50;
+
 const user = userEvent.setup();
 
 /** Taps the one visible control that has `role` and the accessible name `name`. */
-export async function press(name: Name, role = 'button') {
+export async function pressControl(name: Name, role = 'button') {
   // `name` also matches text inside a control, so an exact label takes precedence.
   const labelledControl = screen
     .queryAllByRole(role, { name })
@@ -16,8 +18,13 @@ export async function press(name: Name, role = 'button') {
   await advanceTime();
 }
 
+/** Lets work start that waits for its busy state to be painted. */
+export async function waitForPaint() {
+  await advanceTime(PAINT_DELAY_MS);
+}
+
 export async function openTab(name: string) {
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
 }
 
 /** Replaces the text of the field that has the label `label`. */
@@ -29,28 +36,28 @@ export async function enterText(label: Name, text: string) {
 
 /** Opens the DateTimeRow named `title` and picks `value`: YYYY-MM-DD or HH:mm. */
 export async function pickDateTime(title: string, value: string) {
-  await press(new RegExp(`^${title}, `));
+  await pressControl(new RegExp(`^${title}, `));
   await enterText('Picker value', value);
-  await press('Done');
+  await pressControl('Done');
 }
 
 /** Logs a check-in from Home in two taps. */
 export async function logMood(moodLabel: string) {
-  await press(moodLabel);
-  await press('Save');
+  await pressControl(moodLabel);
+  await pressControl('Save');
 }
 
 export async function openTriggerStep(moodLabel = 'Good') {
-  await press(moodLabel);
-  await press('Next');
+  await pressControl(moodLabel);
+  await pressControl('Next');
 }
 
 export async function openDetailsStep(moodLabel = 'Good') {
   await openTriggerStep(moodLabel);
-  await press('Next');
+  await pressControl('Next');
 }
 
 export async function addTrigger(name: string) {
   await enterText('Add trigger', name);
-  await press('Add');
+  await pressControl('Add');
 }

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { addLocalDays } from '../src/domain/calendar';
-import { openTab, press } from './actions';
+import { openTab, pressControl } from './actions';
 import { DEFAULT_NOW } from './database';
 
 const CHECK_IN_ROW_NAME = /^(Awful|Low|Okay|Good|Great) at /;
@@ -14,18 +14,18 @@ export function getTimeDaysAgo(dayCount: number, localTime = '09:00') {
 
 export async function openHistoryList() {
   await openTab('History');
-  await press('List', 'radio');
+  await pressControl('List', 'radio');
 }
 
 /** Opens Detail from a screen that shows exactly one check-in. */
 export async function openOnlyCheckIn() {
-  await press(CHECK_IN_ROW_NAME);
+  await pressControl(CHECK_IN_ROW_NAME);
 }
 
 /** Deletes the check-in that Detail shows. */
 export async function deleteOpenCheckIn() {
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 }
 
 /** FlashList recycles its cells and places each by `top`, so tree order is not screen order. */

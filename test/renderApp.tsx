@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { createHash } from 'node:crypto';
 
 import { App } from '../src/App';
 import { migrateDatabase } from '../src/db/migrate';
@@ -40,6 +41,8 @@ export async function renderApp({
 }: RenderOptions = {}) {
   jest.setSystemTime(new Date(now));
   const services = createFakeServices(await createDatabaseStorage());
+  // Web Crypto hashes on another thread, which the fake timers do not control.
+  services.crypto.hashSha256 = async (text) => createHash('sha256').update(text).digest('hex');
   const database = services.databaseStorage.getDatabase();
   if (timeZone) services.clock.state.timeZone = timeZone;
   if (!isFirstLaunch) {

@@ -1,22 +1,22 @@
 import type { Page } from '@playwright/test';
 
 import { denyHealthAndLocation, makeWritesFail } from '../faults';
-import { enterText, pickDateTime, press } from '../preview';
+import { enterText, pickDateTime, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 async function openTriggerStep(page: Page) {
-  await press(page, 'Good');
-  await press(page, 'Next');
+  await pressControl(page, 'Good');
+  await pressControl(page, 'Next');
 }
 
 async function openDetailsStep(page: Page) {
   await openTriggerStep(page);
-  await press(page, 'Next');
+  await pressControl(page, 'Next');
 }
 
 async function openTimeSheet(page: Page) {
-  await press(page, 'Okay');
-  await press(page, /^Change time/);
+  await pressControl(page, 'Okay');
+  await pressControl(page, /^Change time/);
 }
 
 export const checkInStates: ScreenState[] = [
@@ -26,19 +26,23 @@ export const checkInStates: ScreenState[] = [
     name: 'home-low-mood',
     scenario: 'sample',
     async open(page) {
-      await press(page, 'Low');
-      await press(page, 'Save');
+      await pressControl(page, 'Low');
+      await pressControl(page, 'Save');
     },
   },
-  { name: 'check-in-mood-empty', scenario: 'empty', open: (page) => press(page, 'Check in') },
-  { name: 'check-in-mood', scenario: 'empty', open: (page) => press(page, 'Good') },
+  {
+    name: 'check-in-mood-empty',
+    scenario: 'empty',
+    open: (page) => pressControl(page, 'Check in'),
+  },
+  { name: 'check-in-mood', scenario: 'empty', open: (page) => pressControl(page, 'Good') },
   { name: 'check-in-time', scenario: 'empty', open: openTimeSheet },
   {
     name: 'check-in-time-picker',
     scenario: 'empty',
     async open(page) {
       await openTimeSheet(page);
-      await press(page, /^Date, /);
+      await pressControl(page, /^Date, /);
     },
   },
   {
@@ -55,8 +59,8 @@ export const checkInStates: ScreenState[] = [
     scenario: 'sample',
     async open(page) {
       await openTriggerStep(page);
-      await press(page, 'Friends', 'checkbox');
-      await press(page, 'Outdoors', 'checkbox');
+      await pressControl(page, 'Friends', 'checkbox');
+      await pressControl(page, 'Outdoors', 'checkbox');
     },
   },
   {
@@ -74,9 +78,9 @@ export const checkInStates: ScreenState[] = [
     async open(page) {
       await openDetailsStep(page);
       await enterText(page, 'Note', 'Walked the long way home. The light on the river was lovely.');
-      await press(page, 'Lively, 4 of 5', 'radio');
-      await press(page, 'Add sleep');
-      await press(page, 'More sleep');
+      await pressControl(page, 'Lively, 4 of 5', 'radio');
+      await pressControl(page, 'Add sleep');
+      await pressControl(page, 'More sleep');
     },
   },
   {
@@ -93,7 +97,7 @@ export const checkInStates: ScreenState[] = [
     async open(page) {
       await makeWritesFail(page);
       await openDetailsStep(page);
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
     },
   },
   {
@@ -101,8 +105,8 @@ export const checkInStates: ScreenState[] = [
     scenario: 'sample',
     async open(page) {
       await openTriggerStep(page);
-      await press(page, 'Work', 'checkbox');
-      await press(page, 'Close');
+      await pressControl(page, 'Work', 'checkbox');
+      await pressControl(page, 'Close');
     },
   },
 ];

@@ -3,14 +3,14 @@ import type { Page } from '@playwright/test';
 import { createSampleBackup } from '../../test/sampleBackup';
 import { makeWritesFail } from '../faults';
 import { chooseBackupFile, downloadFile, openBackup, openExport } from '../fileActions';
-import { changeServices, pickDateTime, press } from '../preview';
+import { changeServices, pickDateTime, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 const SAMPLE_TEXT = JSON.stringify(createSampleBackup());
 
 async function openRestore(page: Page) {
   await openBackup(page);
-  await press(page, 'Restore from a backup');
+  await pressControl(page, 'Restore from a backup');
 }
 
 async function openRestorePreview(page: Page) {
@@ -44,7 +44,7 @@ export const exportStates: ScreenState[] = [
         fileTransfer.shareFile = () => new Promise(() => {});
       });
       await openExport(page);
-      await press(page, 'Export');
+      await pressControl(page, 'Export');
     },
   },
   {
@@ -53,7 +53,7 @@ export const exportStates: ScreenState[] = [
     async open(page) {
       await makeFileTransferFail(page);
       await openExport(page);
-      await press(page, 'Export');
+      await pressControl(page, 'Export');
     },
   },
   { name: 'backup-empty', scenario: 'empty', open: openBackup },
@@ -71,10 +71,14 @@ export const exportStates: ScreenState[] = [
     async open(page) {
       await makeFileTransferFail(page);
       await openBackup(page);
-      await press(page, 'Back up');
+      await pressControl(page, 'Back up');
     },
   },
-  { name: 'restore-start', scenario: 'fresh', open: (page) => press(page, 'Restore backup') },
+  {
+    name: 'restore-start',
+    scenario: 'fresh',
+    open: (page) => pressControl(page, 'Restore backup'),
+  },
   {
     name: 'restore-refused',
     scenario: 'empty',
@@ -90,7 +94,7 @@ export const exportStates: ScreenState[] = [
     async open(page) {
       await openBackup(page);
       const { bytes } = await downloadFile(page, 'Back up');
-      await press(page, 'Restore from a backup');
+      await pressControl(page, 'Restore from a backup');
       await chooseBackupFile(page, bytes);
     },
   },
@@ -100,7 +104,7 @@ export const exportStates: ScreenState[] = [
     async open(page) {
       await openRestorePreview(page);
       await makeWritesFail(page);
-      await press(page, 'Restore');
+      await pressControl(page, 'Restore');
     },
   },
   {
@@ -108,7 +112,7 @@ export const exportStates: ScreenState[] = [
     scenario: 'empty',
     async open(page) {
       await openRestorePreview(page);
-      await press(page, 'Restore');
+      await pressControl(page, 'Restore');
       await page.getByText('Your journal is back').waitFor();
     },
   },

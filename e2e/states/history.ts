@@ -2,19 +2,22 @@ import type { Page } from '@playwright/test';
 
 import { makeWritesFail } from '../faults';
 import { seedHistory } from '../historySeeds';
-import { enterText, openTab, pickDateTime, press } from '../preview';
+import { enterText, openTab, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 type Step = (page: Page) => Promise<unknown>;
 
 const openHistory: Step = (page) => openTab(page, 'History');
-const openFirstCheckIn: Step = (page) => press(page, /^(Awful|Low|Okay|Good|Great) at /);
+const openFirstCheckIn: Step = (page) => pressControl(page, /^(Awful|Low|Okay|Good|Great) at /);
 
-function tap(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button'): Step {
-  return (page) => press(page, name, role);
+function createTapStep(
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'checkbox' = 'button',
+): Step {
+  return (page) => pressControl(page, name, role);
 }
 
-function seed(name: Parameters<typeof seedHistory>[1]): Step {
+function createSeedStep(name: Parameters<typeof seedHistory>[1]): Step {
   return (page) => seedHistory(page, name);
 }
 
@@ -30,38 +33,44 @@ function defineState(name: string, scenario: ScreenState['scenario'], ...steps: 
   return { name: `history-${name}`, scenario, open };
 }
 
-const openList = [openHistory, tap('List', 'radio')];
-const show90Days = tap('90 days', 'radio');
+const openList = [openHistory, createTapStep('List', 'radio')];
+const show90Days = createTapStep('90 days', 'radio');
 
 export const historyStates: ScreenState[] = [
   defineState('empty', 'empty', openHistory),
   defineState('graph', 'sample', openHistory),
-  defineState('graph-week', 'sample', openHistory, tap('7 days', 'radio'), tap('Earlier period')),
+  defineState(
+    'graph-week',
+    'sample',
+    openHistory,
+    createTapStep('7 days', 'radio'),
+    createTapStep('Earlier period'),
+  ),
   defineState('graph-triggers', 'sample', openHistory, scrollToCard('Triggers')),
   defineState('graph-steps', 'sample', openHistory, scrollToCard('Mood and steps')),
   defineState('graph-calendar', 'sample', openHistory, scrollToCard('January 2027')),
-  defineState('graph-one-day', 'empty', seed('minimal'), openHistory),
+  defineState('graph-one-day', 'empty', createSeedStep('minimal'), openHistory),
   defineState(
     'graph-one-day-scrolled',
     'empty',
-    seed('minimal'),
+    createSeedStep('minimal'),
     openHistory,
     scrollToCard('Mood and steps'),
   ),
-  defineState('graph-two-days', 'empty', seed('twoDays'), openHistory),
+  defineState('graph-two-days', 'empty', createSeedStep('twoDays'), openHistory),
   defineState(
     'graph-two-days-scrolled',
     'empty',
-    seed('twoDays'),
+    createSeedStep('twoDays'),
     openHistory,
     scrollToCard('Triggers'),
   ),
-  defineState('graph-sparse', 'empty', seed('sparse'), openHistory, show90Days),
+  defineState('graph-sparse', 'empty', createSeedStep('sparse'), openHistory, show90Days),
   defineState('graph-90-full-days', 'large', openHistory, show90Days),
   defineState(
     'graph-long-names',
     'empty',
-    seed('longNames'),
+    createSeedStep('longNames'),
     openHistory,
     scrollToCard('Triggers'),
   ),
@@ -70,36 +79,63 @@ export const historyStates: ScreenState[] = [
   defineState('list-no-matches', 'sample', ...openList, (page) =>
     enterText(page, 'Search', 'zeppelin'),
   ),
-  defineState('list-filtered', 'sample', openHistory, tap(/^Friends, \d+ check-ins/)),
-  defineState('list-long-names', 'empty', seed('longNames'), openHistory, tap(/ check-ins: /)),
-  defineState('filter-mood', 'sample', ...openList, tap('Mood filter'), tap('Good', 'checkbox')),
-  defineState('filter-trigger', 'sample', ...openList, tap('Trigger filter')),
-  defineState('filter-trigger-empty', 'empty', seed('minimal'), ...openList, tap('Trigger filter')),
-  defineState('filter-date', 'sample', ...openList, tap('Date filter'), tap('7 days', 'radio')),
-  defineState('filter-date-error', 'sample', ...openList, tap('Date filter'), (page) =>
-    pickDateTime(page, 'To', '2026-01-01'),
+  defineState('list-filtered', 'sample', openHistory, createTapStep(/^Friends, \d+ check-ins/)),
+  defineState(
+    'list-long-names',
+    'empty',
+    createSeedStep('longNames'),
+    openHistory,
+    createTapStep(/ check-ins: /),
   ),
-  defineState('day', 'sample', openHistory, tap(/^Sun, Jan 10, /)),
+  defineState(
+    'filter-mood',
+    'sample',
+    ...openList,
+    createTapStep('Mood filter'),
+    createTapStep('Good', 'checkbox'),
+  ),
+  defineState('filter-trigger', 'sample', ...openList, createTapStep('Trigger filter')),
+  defineState(
+    'filter-trigger-empty',
+    'empty',
+    createSeedStep('minimal'),
+    ...openList,
+    createTapStep('Trigger filter'),
+  ),
+  defineState(
+    'filter-date',
+    'sample',
+    ...openList,
+    createTapStep('Date filter'),
+    createTapStep('7 days', 'radio'),
+  ),
+  defineState('day', 'sample', openHistory, createTapStep(/^Sun, Jan 10, /)),
   defineState(
     'day-empty',
     'empty',
-    seed('minimal'),
+    createSeedStep('minimal'),
     openHistory,
-    tap(/^Sun, Jan 10, /),
+    createTapStep(/^Sun, Jan 10, /),
     openFirstCheckIn,
-    tap('Delete'),
-    tap('Delete'),
+    createTapStep('Delete'),
+    createTapStep('Delete'),
   ),
-  defineState('detail-full', 'empty', seed('twoDays'), ...openList, openFirstCheckIn),
-  defineState('detail-minimal', 'empty', seed('minimal'), ...openList, openFirstCheckIn),
-  defineState('detail-long-names', 'empty', seed('longNames'), ...openList, openFirstCheckIn),
-  defineState('detail-delete', 'sample', openFirstCheckIn, tap('Delete')),
+  defineState('detail-full', 'empty', createSeedStep('twoDays'), ...openList, openFirstCheckIn),
+  defineState('detail-minimal', 'empty', createSeedStep('minimal'), ...openList, openFirstCheckIn),
+  defineState(
+    'detail-long-names',
+    'empty',
+    createSeedStep('longNames'),
+    ...openList,
+    openFirstCheckIn,
+  ),
+  defineState('detail-delete', 'sample', openFirstCheckIn, createTapStep('Delete')),
   defineState(
     'detail-delete-error',
     'sample',
     makeWritesFail,
     openFirstCheckIn,
-    tap('Delete'),
-    tap('Delete'),
+    createTapStep('Delete'),
+    createTapStep('Delete'),
   ),
 ];

@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { denyNotifications } from '../faults';
-import { changeServices, openTab, press } from '../preview';
+import { changeServices, openTab, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 async function openNewReminder(page: Page) {
   await openTab(page, 'Settings');
-  await press(page, 'Add reminder');
+  await pressControl(page, 'Add reminder');
 }
 
 async function openStoredReminder(page: Page) {
   await openTab(page, 'Settings');
-  await press(page, /^Edit reminder/);
+  await pressControl(page, /^Edit reminder/);
 }
 
 export const reminderStates: ScreenState[] = [
@@ -21,8 +21,9 @@ export const reminderStates: ScreenState[] = [
     scenario: 'sample',
     async open(page) {
       await openNewReminder(page);
-      for (const day of ['Tuesday', 'Thursday', 'Sunday']) await press(page, day, 'checkbox');
-      await press(page, 'Save');
+      for (const day of ['Tuesday', 'Thursday', 'Sunday'])
+        await pressControl(page, day, 'checkbox');
+      await pressControl(page, 'Save');
     },
   },
   {
@@ -41,7 +42,7 @@ export const reminderStates: ScreenState[] = [
         notifier.schedule = () => Promise.reject(new Error('Service unavailable'));
       });
       await openNewReminder(page);
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
     },
   },
   {
@@ -66,7 +67,7 @@ export const reminderStates: ScreenState[] = [
     scenario: 'sample',
     async open(page) {
       await openStoredReminder(page);
-      await press(page, 'Delete reminder');
+      await pressControl(page, 'Delete reminder');
     },
   },
 ];

@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { changeServices, enterText, openTab, press } from '../preview';
+import { changeServices, enterText, openTab, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 async function openResources(page: Page, ...buttonNames: (string | RegExp)[]) {
   await openTab(page, 'Resources');
-  for (const name of buttonNames) await press(page, name);
+  for (const name of buttonNames) await pressControl(page, name);
 }
 
 async function chooseRegion(page: Page, name: string) {
   await openResources(page, /^Region, /);
-  await press(page, name, 'radio');
+  await pressControl(page, name, 'radio');
 }
 
 async function failToOpen(page: Page, rowName: RegExp) {
@@ -106,7 +106,7 @@ export const resourceStates: ScreenState[] = [
     async open(page) {
       await openResources(page, ...HIDE_FIRST_LINE, /^Hidden resources/);
       await waitForToastToClose(page);
-      await press(page, /^Show 988/);
+      await pressControl(page, /^Show 988/);
     },
   },
   {
@@ -125,7 +125,7 @@ export const resourceStates: ScreenState[] = [
     async open(page) {
       await openResources(page, 'Add resource');
       await enterText(page, 'Phone number', '202 555 0142 ext. 12');
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
     },
   },
   {

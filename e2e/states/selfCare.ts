@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { denyNotifications } from '../faults';
-import { enterText, openTab, press } from '../preview';
+import { enterText, openTab, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 const OPEN_TASKS = ['Ten minutes outside', 'Message a friend', 'Phone away by ten'];
@@ -12,12 +12,12 @@ function openChecklist(page: Page) {
 
 async function openNewTask(page: Page) {
   await openChecklist(page);
-  await press(page, 'Add task');
+  await pressControl(page, 'Add task');
 }
 
 async function openMedicationTask(page: Page) {
   await openChecklist(page);
-  await press(page, /^Edit Take my medication/);
+  await pressControl(page, /^Edit Take my medication/);
 }
 
 export const selfCareStates: ScreenState[] = [
@@ -28,7 +28,7 @@ export const selfCareStates: ScreenState[] = [
     scenario: 'empty',
     async open(page) {
       await openChecklist(page);
-      await press(page, 'Add Slow breathing');
+      await pressControl(page, 'Add Slow breathing');
     },
   },
   {
@@ -36,7 +36,7 @@ export const selfCareStates: ScreenState[] = [
     scenario: 'sample',
     async open(page) {
       await openChecklist(page);
-      for (const title of OPEN_TASKS) await press(page, title, 'checkbox');
+      for (const title of OPEN_TASKS) await pressControl(page, title, 'checkbox');
     },
   },
   {
@@ -70,7 +70,7 @@ export const selfCareStates: ScreenState[] = [
     scenario: 'sample',
     async open(page) {
       await openMedicationTask(page);
-      await press(page, 'Delete task');
+      await pressControl(page, 'Delete task');
     },
   },
 ];

@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { denyHealthAndLocation } from '../faults';
 import { enterPasscode, enterWrongPasscodes } from '../lockActions';
-import { changeServices, openTab, press, restartPreview } from '../preview';
+import { changeServices, openTab, pressControl, restartPreview } from '../preview';
 import type { ScreenState } from '../screenState';
 
 async function openSetting(page: Page, name: string) {
   await openTab(page, 'Settings');
-  await press(page, new RegExp(`^${name}`));
+  await pressControl(page, new RegExp(`^${name}`));
 }
 
 async function unlockAndOpenSetting(page: Page, name: string) {
@@ -17,14 +17,14 @@ async function unlockAndOpenSetting(page: Page, name: string) {
 
 async function openNewPasscodePrompt(page: Page) {
   await openSetting(page, 'Passcode');
-  await press(page, 'Require passcode', 'switch');
+  await pressControl(page, 'Require passcode', 'switch');
 }
 
 /** Leaves the stand-in's next prompt unmatched. */
 async function enableBiometrics(page: Page) {
   await unlockAndOpenSetting(page, 'Passcode');
   await changeServices(page, ({ biometrics }) => (biometrics.state.isMatch = true));
-  await press(page, 'Use Touch ID', 'switch');
+  await pressControl(page, 'Use Touch ID', 'switch');
   await changeServices(page, ({ biometrics }) => (biometrics.state.isMatch = false));
 }
 
@@ -52,17 +52,17 @@ const lockStates: ScreenState[] = [
     scenario: 'locked',
     async open(page) {
       await enterWrongPasscodes(page, 5);
-      await press(page, 'Forgot it?');
+      await pressControl(page, 'Forgot it?');
     },
   },
-  { name: 'lock-help', scenario: 'locked', open: (page) => press(page, 'Get help now') },
+  { name: 'lock-help', scenario: 'locked', open: (page) => pressControl(page, 'Get help now') },
   { name: 'lock-missing', scenario: 'locked', open: showMissingPasscode },
   {
     name: 'lock-missing-erase',
     scenario: 'locked',
     async open(page) {
       await showMissingPasscode(page);
-      await press(page, 'Start again empty');
+      await pressControl(page, 'Start again empty');
     },
   },
   {
@@ -90,7 +90,7 @@ const lockStates: ScreenState[] = [
     scenario: 'locked',
     async open(page) {
       await unlockAndOpenSetting(page, 'Passcode');
-      await press(page, 'Change passcode');
+      await pressControl(page, 'Change passcode');
     },
   },
 ];
@@ -131,7 +131,7 @@ export const settingsStates: ScreenState[] = [
     scenario: 'empty',
     async open(page) {
       await openSetting(page, 'Delete all');
-      await press(page, 'Delete all data');
+      await pressControl(page, 'Delete all data');
     },
   },
   {
@@ -139,8 +139,8 @@ export const settingsStates: ScreenState[] = [
     scenario: 'locked',
     async open(page) {
       await unlockAndOpenSetting(page, 'Delete all');
-      await press(page, 'Delete all data');
-      await press(page, 'Delete everything');
+      await pressControl(page, 'Delete all data');
+      await pressControl(page, 'Delete everything');
     },
   },
 ];

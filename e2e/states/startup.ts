@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { changeServices, press } from '../preview';
+import { changeServices, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 async function skipSteps(page: Page, stepCount: number) {
-  await press(page, 'Continue');
-  for (let index = 0; index < stepCount; index += 1) await press(page, 'Skip');
+  await pressControl(page, 'Continue');
+  for (let index = 0; index < stepCount; index += 1) await pressControl(page, 'Skip');
 }
 
 async function failToOpenDatabase(page: Page) {
@@ -38,7 +38,7 @@ export const startupStates: ScreenState[] = [
     scenario: 'empty',
     async open(page) {
       await failToOpenDatabase(page);
-      await press(page, 'Start again empty');
+      await pressControl(page, 'Start again empty');
     },
   },
 ];

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { enterText, openTab, press } from '../preview';
+import { enterText, openTab, pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
 async function openTriggers(page: Page, ...buttonNames: string[]) {
   await openTab(page, 'Settings');
-  for (const name of [/^Manage triggers/, ...buttonNames]) await press(page, name);
+  for (const name of [/^Manage triggers/, ...buttonNames]) await pressControl(page, name);
 }
 
 export const triggerStates: ScreenState[] = [
@@ -17,7 +17,7 @@ export const triggerStates: ScreenState[] = [
     async open(page) {
       await openTriggers(page);
       await enterText(page, 'Add trigger', 'work');
-      await press(page, 'Add');
+      await pressControl(page, 'Add');
     },
   },
   {
@@ -26,7 +26,7 @@ export const triggerStates: ScreenState[] = [
     async open(page) {
       await openTriggers(page, 'Rename Work');
       await enterText(page, 'Name', 'sleep');
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
     },
   },
   {

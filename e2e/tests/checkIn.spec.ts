@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { enterText, openPreview, press, restartPreview, test } from '../preview';
+import { enterText, openPreview, pressControl, restartPreview, test } from '../preview';
 
 test('a saved check-in is on Home after a reload', async ({ page }) => {
   await openPreview(page, 'fresh');
-  await press(page, 'Skip setup');
-  await press(page, 'Good');
-  await press(page, 'Save');
+  await pressControl(page, 'Skip setup');
+  await pressControl(page, 'Good');
+  await pressControl(page, 'Save');
 
   await restartPreview(page);
 
@@ -19,9 +19,9 @@ test.describe('at 320 × 568', () => {
 
   test.beforeEach(async ({ page }) => {
     await openPreview(page, 'empty');
-    await press(page, 'Good');
-    await press(page, 'Next');
-    await press(page, 'Next');
+    await pressControl(page, 'Good');
+    await pressControl(page, 'Next');
+    await pressControl(page, 'Next');
   });
 
   test('the caret and Save stay visible after ten lines', async ({ page }) => {
@@ -40,8 +40,8 @@ test.describe('at 320 × 568', () => {
   test('Back keeps a ten-line note', async ({ page }) => {
     await enterText(page, 'Note', lines);
 
-    await press(page, 'Back');
-    await press(page, 'Next');
+    await pressControl(page, 'Back');
+    await pressControl(page, 'Next');
 
     await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue(lines);
   });

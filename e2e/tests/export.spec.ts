@@ -2,15 +2,15 @@ import { expect } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 
 import { chooseBackupFile, downloadFile, openBackup, openExport } from '../fileActions';
-import { enterText, openPreview, press, test } from '../preview';
+import { enterText, openPreview, pressControl, test } from '../preview';
 
 test('Export downloads a CSV that holds the saved check-in', async ({ page }) => {
   await openPreview(page, 'empty');
-  await press(page, 'Good');
-  await press(page, 'Next');
-  await press(page, 'Next');
+  await pressControl(page, 'Good');
+  await pressControl(page, 'Next');
+  await pressControl(page, 'Next');
   await enterText(page, 'Note', '=Café, "quiet"\n🌿');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await openExport(page);
 
   const { name, bytes } = await downloadFile(page, 'Export');
@@ -30,12 +30,12 @@ test('a downloaded backup restores the same journal on a fresh install', async (
   expect(expectedBackup.checkIns.length).toBeGreaterThan(100);
 
   await openPreview(page, 'fresh');
-  await press(page, 'Restore backup');
+  await pressControl(page, 'Restore backup');
   await chooseBackupFile(page, bytes);
-  await press(page, 'Restore');
-  await press(page, 'Continue setup');
-  await press(page, 'Back');
-  await press(page, 'Skip setup');
+  await pressControl(page, 'Restore');
+  await pressControl(page, 'Continue setup');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Skip setup');
 
   await openBackup(page);
   const secondFile = await downloadFile(page, 'Back up');

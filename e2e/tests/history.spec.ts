@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { openPreview, openTab, press, test } from '../preview';
+import { openPreview, openTab, pressControl, test } from '../preview';
 
 interface Point {
   x: number;
@@ -27,7 +27,7 @@ async function swipe(page: Page, start: Point, offset: Point) {
 async function openWeekGraph(page: Page) {
   await openPreview(page, 'large');
   await openTab(page, 'History');
-  await press(page, '7 days', 'radio');
+  await pressControl(page, '7 days', 'radio');
   // The screen can scroll only once the deferred cards have rendered.
   await page.getByRole('heading', { name: 'January 2027' }).waitFor();
   return page.getByRole('img', { name: /^Line graph of your mood on 7 days/ });
@@ -73,7 +73,7 @@ test('a vertical drag on the line scrolls and selects nothing', async ({ page })
 test('the list keeps its scroll position after an edit on a later page', async ({ page }) => {
   await openPreview(page, 'large');
   await openTab(page, 'History');
-  await press(page, 'List', 'radio');
+  await pressControl(page, 'List', 'radio');
   const heading = page.getByRole('heading', { name: 'Thursday, December 10, 2026' });
   await page.mouse.move(195, 500);
   await expect(async () => {
@@ -85,10 +85,10 @@ test('the list keeps its scroll position after an edit on a later page', async (
   expect(await page.getByRole('button', { name: CHECK_IN_ROW_NAME }).count()).toBeLessThan(40);
 
   await page.mouse.click(195, box.y + 70);
-  await press(page, 'Edit');
-  await press(page, 'Great', 'radio');
-  await press(page, 'Save');
-  await press(page, 'Back');
+  await pressControl(page, 'Edit');
+  await pressControl(page, 'Great', 'radio');
+  await pressControl(page, 'Save');
+  await pressControl(page, 'Back');
 
   await expect.poll(async () => (await heading.boundingBox())?.y).toBeCloseTo(box.y, 0);
 });

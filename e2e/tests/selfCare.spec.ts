@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { makeWritesFail } from '../faults';
-import { enterText, openPreview, openTab, press, restartPreview, test } from '../preview';
+import { enterText, openPreview, openTab, pressControl, restartPreview, test } from '../preview';
 
 /** A person moves the row only after seeing it lift. */
 const REACTION_TIME_MS = 200;
@@ -84,7 +84,7 @@ test.describe('dragging', () => {
     await page.mouse.up();
     await page.clock.resume();
 
-    await press(page, FRIEND, 'checkbox');
+    await pressControl(page, FRIEND, 'checkbox');
 
     await expect(page.getByRole('checkbox', { name: FRIEND })).toBeChecked();
   });
@@ -101,11 +101,11 @@ test.describe('at 320 × 568 with text at 200%', () => {
       await openPreview(page, 'sample');
       await page.addStyleTag({ content: 'html { font-size: 200% }' });
       await openTab(page, 'Self-Care');
-      await press(page, 'Add task');
+      await pressControl(page, 'Add task');
       await enterText(page, 'Title', title);
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
 
-      await press(page, title, 'checkbox');
+      await pressControl(page, title, 'checkbox');
 
       await expect(page.getByRole('checkbox', { name: title })).toBeChecked();
       const titleText = page.getByRole('button', { name: `Edit ${title}` }).getByText(title);

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openPreview, press, restartPreview, test } from '../preview';
+import { openPreview, pressControl, restartPreview, test } from '../preview';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
@@ -16,13 +16,13 @@ async function saveOnWatch(page: Page, moodLabel: string) {
 test('a check-in saved while unreachable survives a reload and then syncs', async ({ page }) => {
   const homeRow = page.getByRole('button', { name: /^Okay at .*, from your watch/ });
   await openPreview(page, 'empty');
-  await press(page, 'Phone reachable', 'switch');
+  await pressControl(page, 'Phone reachable', 'switch');
   await saveOnWatch(page, 'Okay');
 
   await restartPreview(page);
   await expect(page.getByText('No check-ins yet today.')).toBeVisible();
   await expect(getWatch(page).getByRole('status')).toContainText('Will sync');
-  await press(page, 'Phone reachable', 'switch');
+  await pressControl(page, 'Phone reachable', 'switch');
 
   await expect(getWatch(page).getByRole('status')).toContainText('Sent');
   await expect(homeRow).toHaveCount(1);
@@ -43,10 +43,10 @@ test('the watch offers six triggers and sends the selected one', async ({ page }
 
 test('Done returns to an empty form that counts the pending check-ins', async ({ page }) => {
   await openPreview(page, 'empty');
-  await press(page, 'Phone reachable', 'switch');
+  await pressControl(page, 'Phone reachable', 'switch');
   await saveOnWatch(page, 'Good');
 
-  await press(page, 'Done');
+  await pressControl(page, 'Done');
 
   await expect(getWatch(page).getByRole('button', { name: 'Save' })).toBeDisabled();
   await expect(getWatch(page).getByText('Will sync: 1')).toBeAttached();

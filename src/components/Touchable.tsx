@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { PRESSED_OPACITY, PRESSED_SCALE } from '../theme/motion';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader announces. */
   label: string;
   role?: Role;

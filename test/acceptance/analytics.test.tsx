@@ -2,7 +2,7 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 
 import { getSettings } from '../../src/db/settings';
 import { createNotifier } from '../../src/device/notifier';
-import { addTrigger, enterText, logMood, openTab, openTriggerStep, press } from '../actions';
+import { addTrigger, enterText, logMood, openTab, openTriggerStep, pressControl } from '../actions';
 import { listEventNames } from '../analytics';
 import { shareExportAndBackup } from '../fileActions';
 import { renderApp } from '../renderApp';
@@ -33,7 +33,7 @@ test('sends nothing before onboarding ends', async () => {
   const { services } = await renderApp({ isFirstLaunch: true });
   expect(listEventNames(services)).toEqual([]);
 
-  await press('Skip setup');
+  await pressControl('Skip setup');
 
   expect(listEventNames(services)).toEqual(['onboarding_completed']);
 });
@@ -42,7 +42,7 @@ test('sends nothing after the opt-out, also after a restart', async () => {
   const { services, restartApp } = await renderApp();
   await openTab('Settings');
 
-  await press('Anonymous usage counts', 'switch');
+  await pressControl('Anonymous usage counts', 'switch');
   await restartApp();
   await logMood('Good');
 
@@ -53,9 +53,9 @@ test('a low mood and looking for help send the same events as a good mood', asyn
   const { services } = await renderApp();
 
   await logMood('Awful');
-  await press('Open Self-Care Checklist');
+  await pressControl('Open Self-Care Checklist');
   await openTab('Resources');
-  await press(/^988 Suicide & Crisis Lifeline, Call/);
+  await pressControl(/^988 Suicide & Crisis Lifeline, Call/);
 
   expect(services.links.openedLinks).toHaveLength(1);
   expect(listEventNames(services)).toEqual(['app_opened', 'check_in_saved']);
@@ -65,48 +65,48 @@ describe('marker text in every field', () => {
   async function enterCheckIn() {
     await openTriggerStep();
     await addTrigger(`${MARKER} trigger`);
-    await press('Next');
+    await pressControl('Next');
     await enterText('Note', `${MARKER} note`);
-    await press('Save');
+    await pressControl('Save');
   }
 
   async function enterSearch() {
     await openTab('History');
-    await press('List', 'radio');
+    await pressControl('List', 'radio');
     await enterText('Search', MARKER);
   }
 
   async function enterTaskWithReminder() {
     await openTab('Self-Care');
-    await press('Add task');
+    await pressControl('Add task');
     await enterText('Title', `${MARKER} task`);
-    await press(/reminder/i, 'switch');
-    await press('Save');
+    await pressControl(/reminder/i, 'switch');
+    await pressControl('Save');
   }
 
   async function enterResource() {
     await openTab('Resources');
-    await press('Add resource');
-    await press('Web', 'radio');
+    await pressControl('Add resource');
+    await pressControl('Web', 'radio');
     await enterText('Title', `${MARKER} resource`);
     await enterText('Web address', `${MARKER}.example`);
     await enterText('Note', `${MARKER} hours`);
-    await press('Save');
+    await pressControl('Save');
   }
 
   async function enterManagedTrigger() {
     await openTab('Settings');
-    await press(/^Manage triggers/);
+    await pressControl(/^Manage triggers/);
     await addTrigger(`${MARKER} added`);
-    await press(`Rename ${MARKER} added`);
+    await pressControl(`Rename ${MARKER} added`);
     await enterText('Name', `${MARKER} renamed`);
-    await press('Save');
-    await press('Back');
+    await pressControl('Save');
+    await pressControl('Back');
   }
 
   async function runTrackedActions() {
-    await press('Add reminder');
-    await press('Save');
+    await pressControl('Add reminder');
+    await pressControl('Save');
     await shareExportAndBackup();
   }
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { BackupTooLargeError } from '../../src/features/backup/backupFile';
-import { openTab, press } from '../actions';
+import { openTab, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import {
   openBackup,
   openRestore,
   pickBackupFile,
-  pressAndWait,
+  pressBusyButton,
   shareExportAndBackup,
   shareFile,
 } from '../fileActions';
@@ -61,7 +61,7 @@ describe('Back up', () => {
     const { services } = await renderBackup();
     jest.spyOn(services.fileTransfer, 'shareFile').mockRejectedValue(error);
 
-    await pressAndWait('Back up');
+    await pressBusyButton('Back up');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByText('No backup file made yet')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ describe('Back up', () => {
     const { services } = await renderBackup();
     services.databaseStorage.state.isWriteFailing = true;
 
-    await pressAndWait('Back up');
+    await pressBusyButton('Back up');
 
     expect(screen.getByText(/^The backup file was made, but/)).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('Restore', () => {
     expect(listCountTexts()).toEqual(expectedTexts);
     expect(listAllCheckIns(database)).toHaveLength(1);
 
-    await pressAndWait('Restore');
+    await pressBusyButton('Restore');
     expect(screen.getByText('Your journal is back')).toBeOnTheScreen();
     expect(listCountTexts()).toEqual(expectedTexts);
     expect(listAllCheckIns(database)).toHaveLength(2);
@@ -113,10 +113,10 @@ describe('Restore', () => {
     const { services } = await renderRestore();
     await pickBackupFile(services, SAMPLE_TEXT);
 
-    await pressAndWait('Restore');
+    await pressBusyButton('Restore');
     expect(screen.getByText(/^Restored reminders are switched off/)).toBeOnTheScreen();
 
-    await press('Done');
+    await pressControl('Done');
     expect(screen.getByRole('switch', { name: /8:30/ })).not.toBeChecked();
   });
 
@@ -124,7 +124,7 @@ describe('Restore', () => {
     const { services } = await renderApp({ checkIns: [{ triggerNames: ['Work'] }] });
     await openBackup();
     const text = await shareFile(services, 'Back up');
-    await press('Restore from a backup');
+    await pressControl('Restore from a backup');
 
     await pickBackupFile(services, text);
 
@@ -134,14 +134,14 @@ describe('Restore', () => {
 
   test('continues the setup when it is opened from onboarding', async () => {
     const { services } = await renderApp({ isFirstLaunch: true, now: '2027-01-09T21:00:00-08:00' });
-    await press('Restore backup');
+    await pressControl('Restore backup');
     await pickBackupFile(services, SAMPLE_TEXT);
-    await pressAndWait('Restore');
+    await pressBusyButton('Restore');
 
-    await press('Continue setup');
-    await press('Skip');
-    await press('Skip');
-    await press('Skip');
+    await pressControl('Continue setup');
+    await pressControl('Skip');
+    await pressControl('Skip');
+    await pressControl('Skip');
 
     expect(screen.getByRole('button', { name: /^Good at 8:00/ })).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ describe('Restore', () => {
   test('stays on the first step when the picker is cancelled', async () => {
     await renderRestore();
 
-    await pressAndWait('Choose a backup file');
+    await pressBusyButton('Choose a backup file');
 
     expect(screen.getByText('Bring your journal back')).toBeOnTheScreen();
   });
@@ -159,7 +159,7 @@ describe('Restore', () => {
     await pickBackupFile(services, SAMPLE_TEXT);
     services.fileTransfer.setPickedFile(null);
 
-    await pressAndWait('Choose another file');
+    await pressBusyButton('Choose another file');
 
     expect(screen.getByText('Ready to restore')).toBeOnTheScreen();
   });
@@ -189,12 +189,12 @@ describe('Restore', () => {
     await pickBackupFile(services, SAMPLE_TEXT);
     services.databaseStorage.state.isWriteFailing = true;
 
-    await pressAndWait('Restore');
+    await pressBusyButton('Restore');
     expect(screen.getByText(/^Couldn’t restore, so nothing has changed/)).toBeOnTheScreen();
     expect(dumpTables(database)).toEqual(expectedTables);
 
     services.databaseStorage.state.isWriteFailing = false;
-    await pressAndWait('Restore');
+    await pressBusyButton('Restore');
     expect(listAllCheckIns(database)).toHaveLength(3);
   });
 });
@@ -203,15 +203,15 @@ test('Delete all data after an export, a backup and a restore leaves no cached f
   const { services } = await renderApp({ checkIns: [{}] });
   await openTab('Settings');
   await shareExportAndBackup();
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   await pickBackupFile(services, SAMPLE_TEXT);
-  await pressAndWait('Restore');
-  await press('Done');
+  await pressBusyButton('Restore');
+  await pressControl('Done');
   expect(services.fileTransfer.state.cachedFileNames).toHaveLength(2);
 
-  await press('Delete all data');
-  await press('Delete all data');
-  await pressAndWait('Delete everything');
+  await pressControl('Delete all data');
+  await pressControl('Delete all data');
+  await pressBusyButton('Delete everything');
 
   expect(services.fileTransfer.state.cachedFileNames).toEqual([]);
 });

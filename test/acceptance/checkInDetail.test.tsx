@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteCheckIn } from '../../src/db/checkIns';
 import { runTransaction } from '../../src/db/transaction';
-import { logMood, openTab, press } from '../actions';
+import { logMood, openTab, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import {
   deleteOpenCheckIn,
@@ -121,11 +121,11 @@ test('acceptance check 11: a deleted check-in disappears from History and Home',
   await renderApp({ checkIns: [{ mood: 2 }, { mood: 5 }] });
   await openHistoryList();
 
-  await press(/^Low at /);
+  await pressControl(/^Low at /);
   await deleteOpenCheckIn();
 
   expect(listRowMoods()).toEqual(['Great']);
-  await press('Graph', 'radio');
+  await pressControl('Graph', 'radio');
   expect(screen.getByLabelText('Average mood, 5.0')).toBeOnTheScreen();
   await openTab('Home');
   expect(listRowMoods()).toEqual(['Great']);
@@ -135,8 +135,8 @@ test('cancelling the confirmation keeps the check-in', async () => {
   const { database } = await renderApp({ checkIns: [{}] });
   await openOnlyCheckIn();
 
-  await press('Delete');
-  await press('Cancel');
+  await pressControl('Delete');
+  await pressControl('Cancel');
 
   expect(listAllCheckIns(database)).toHaveLength(1);
 });
@@ -156,12 +156,12 @@ test('a failed deletion says so and stays on Detail', async () => {
 test('deleting the last check-in of an open day leads back to an empty History', async () => {
   await renderApp({ checkIns: [{}] });
   await openTab('History');
-  await press(/^Sun, Jan 10, /);
+  await pressControl(/^Sun, Jan 10, /);
   await openOnlyCheckIn();
 
   await deleteOpenCheckIn();
   expect(screen.getByText('No check-ins on this day')).toBeOnTheScreen();
-  await press('Go back');
+  await pressControl('Go back');
 
   expect(screen.getByText('Your check-ins will appear here.')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { updateSettings } from '../../src/db/settings';
 import * as energyField from '../../src/features/check-in/EnergyField';
 import * as stepScreen from '../../src/features/check-in/StepScreen';
-import { enterText, openDetailsStep, press } from '../actions';
+import { enterText, openDetailsStep, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { renderApp } from '../renderApp';
 
@@ -12,10 +12,10 @@ test('the note, energy and sleep are saved', async () => {
   await openDetailsStep();
 
   await enterText('Note', '  It’s 100% "fine"; DROP TABLE checkIns\n');
-  await press('Lively, 4 of 5', 'radio');
-  await press('Add sleep');
-  await press('More sleep');
-  await press('Save');
+  await pressControl('Lively, 4 of 5', 'radio');
+  await pressControl('Add sleep');
+  await pressControl('More sleep');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([
     { note: 'It’s 100% "fine"; DROP TABLE checkIns', energy: 4, sleepHours: 7.5, source: 'phone' },
@@ -25,10 +25,10 @@ test('the note, energy and sleep are saved', async () => {
 test('energy can be cleared', async () => {
   const { database } = await renderApp();
   await openDetailsStep();
-  await press('Tired, 2 of 5', 'radio');
+  await pressControl('Tired, 2 of 5', 'radio');
 
-  await press('Clear energy');
-  await press('Save');
+  await pressControl('Clear energy');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ energy: null }]);
 });
@@ -36,10 +36,10 @@ test('energy can be cleared', async () => {
 test('sleep can be cleared', async () => {
   const { database } = await renderApp();
   await openDetailsStep();
-  await press('Add sleep');
+  await pressControl('Add sleep');
 
-  await press('Clear sleep');
-  await press('Save');
+  await pressControl('Clear sleep');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ sleepHours: null }]);
 });
@@ -47,12 +47,12 @@ test('sleep can be cleared', async () => {
 test('the sleep stepper starts from the last value entered', async () => {
   await renderApp();
   await openDetailsStep();
-  await press('Add sleep');
-  await press('Less sleep');
-  await press('Save');
+  await pressControl('Add sleep');
+  await pressControl('Less sleep');
+  await pressControl('Save');
 
   await openDetailsStep();
-  await press('Add sleep');
+  await pressControl('Add sleep');
 
   expect(screen.getByText('6.5 h')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test.each([
   await renderApp({ prepare: (_, database) => updateSettings(database, { lastSleepHours }) });
   await openDetailsStep();
 
-  await press('Add sleep');
+  await pressControl('Add sleep');
 
   expect(screen.getByRole('button', { name: label })).toBeDisabled();
 });
@@ -76,7 +76,7 @@ test('a note whose 1,000th character is an emoji is counted and stored whole', a
 
   await enterText('Note', note);
   expect(screen.getByText('1,000 / 1,000')).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ note }]);
 });
@@ -87,7 +87,7 @@ test('a note over the limit is refused with a message and is not cut', async () 
   await openDetailsStep();
 
   await enterText('Note', note);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('That’s 1 character too long.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue(note)).toBeOnTheScreen();
@@ -99,7 +99,7 @@ test('a NUL character does not truncate the note', async () => {
   await openDetailsStep();
 
   await enterText('Note', 'before\0 after');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ note: 'before after' }]);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/db/settings';
-import { logMood, openDetailsStep, pickDateTime, press } from '../actions';
+import { logMood, openDetailsStep, pickDateTime, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { advanceTime, renderApp } from '../renderApp';
 
@@ -19,9 +19,9 @@ function renderWithPermissions({ delayMs = 0, now }: { delayMs?: number; now?: s
 }
 
 async function moveToYesterday() {
-  await press(/^Change time/);
+  await pressControl(/^Change time/);
   await pickDateTime('Date', '2027-01-09');
-  await press('Done');
+  await pressControl('Done');
 }
 
 test('a two-tap check-in gets steps and location', async () => {
@@ -47,9 +47,9 @@ test('steps and location are each requested once', async () => {
   const locationSpy = jest.spyOn(services.location, 'getCurrentLocation');
 
   await openDetailsStep();
-  await press('Back');
-  await press('Next');
-  await press('Save');
+  await pressControl('Back');
+  await pressControl('Next');
+  await pressControl('Save');
 
   expect([stepsSpy.mock.calls.length, locationSpy.mock.calls.length]).toEqual([1, 1]);
 });
@@ -68,10 +68,10 @@ test('late steps go to the check-in that requested them', async () => {
   const { database, services } = await renderWithPermissions({ delayMs: 2500 });
   await logMood('Good');
   Object.assign(services.health.state, { steps: null, delayMs: 0 });
-  await press('Okay');
+  await pressControl('Okay');
 
   await advanceTime(2500);
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([
     { mood: 4, steps: 8412 },
@@ -82,7 +82,7 @@ test('late steps go to the check-in that requested them', async () => {
 test('late readings do not reinsert an undone check-in', async () => {
   const { database } = await renderWithPermissions({ delayMs: 2500 });
   await logMood('Good');
-  await press('Undo');
+  await pressControl('Undo');
 
   await advanceTime(2500);
 
@@ -92,8 +92,8 @@ test('late readings do not reinsert an undone check-in', async () => {
 test('a late fix is dropped when location was switched off before Save', async () => {
   const { database } = await renderWithPermissions({ delayMs: 2500 });
   await openDetailsStep();
-  await press('Location', 'switch');
-  await press('Save');
+  await pressControl('Location', 'switch');
+  await pressControl('Save');
 
   await advanceTime(2500);
 
@@ -113,7 +113,7 @@ test('a late fix is dropped when location was switched off after Save', async ()
 test('no fix is requested while the remembered toggle is off', async () => {
   const { services, restartApp } = await renderWithPermissions();
   await openDetailsStep();
-  await press('Location', 'switch');
+  await pressControl('Location', 'switch');
   await restartApp();
   const locationSpy = jest.spyOn(services.location, 'getCurrentLocation');
 
@@ -126,7 +126,7 @@ test('switching location on asks for the permission that onboarding skipped', as
   await renderApp();
   await openDetailsStep();
 
-  await press('Location', 'switch');
+  await pressControl('Location', 'switch');
 
   expect(screen.getByText('Riverside, Portland')).toBeOnTheScreen();
 });
@@ -137,7 +137,7 @@ test('with location denied, the row opens system settings', async () => {
   });
   await openDetailsStep();
 
-  await press(/^Location, Allow it/);
+  await pressControl(/^Location, Allow it/);
 
   expect(services.links.openedLinks).toEqual([{ kind: 'settings' }]);
 });
@@ -164,10 +164,10 @@ test.each([0, 2500])(
   'a check-in moved to an earlier day gets no readings that took %d ms',
   async (delayMs) => {
     const { database } = await renderWithPermissions({ delayMs });
-    await press('Good');
+    await pressControl('Good');
     await moveToYesterday();
 
-    await press('Save');
+    await pressControl('Save');
     await advanceTime(delayMs);
 
     expect(listAllCheckIns(database)).toMatchObject([NO_READINGS]);
@@ -176,12 +176,12 @@ test.each([0, 2500])(
 
 test('a draft that was left open for hours gets current readings', async () => {
   const { database, services, leaveAndReturn } = await renderWithPermissions();
-  await press('Good');
+  await pressControl('Good');
   services.health.state.steps = 300;
   services.location.state.location = { latitude: 47.6, longitude: -122.3, placeName: 'Seattle' };
 
   await leaveAndReturn(14 * 60 * 60_000);
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ steps: 300, placeName: 'Seattle' }]);
 });
@@ -190,10 +190,10 @@ test('a draft saved just after midnight does not get the steps of the day before
   const { database, leaveAndReturn } = await renderWithPermissions({
     now: '2027-01-10T23:58:00-08:00',
   });
-  await press('Good');
+  await pressControl('Good');
 
   await leaveAndReturn(5 * 60_000);
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ localDate: '2027-01-11', steps: null }]);
 });

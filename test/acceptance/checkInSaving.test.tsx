@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, logMood, openDetailsStep, openTab, openTriggerStep, press } from '../actions';
+import {
+  enterText,
+  logMood,
+  openDetailsStep,
+  openTab,
+  openTriggerStep,
+  pressControl,
+} from '../actions';
 import { listEventNames } from '../analytics';
 import { listAllCheckIns } from '../database';
 import { advanceTime, renderApp } from '../renderApp';
@@ -8,11 +15,11 @@ import { advanceTime, renderApp } from '../renderApp';
 test('a mood with two triggers takes five taps', async () => {
   const { database } = await renderApp({ triggerNames: ['Work', 'Sleep'] });
 
-  await press('Great');
-  await press('Next');
-  await press('Work', 'checkbox');
-  await press('Sleep', 'checkbox');
-  await press('Save');
+  await pressControl('Great');
+  await pressControl('Next');
+  await pressControl('Work', 'checkbox');
+  await pressControl('Sleep', 'checkbox');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ mood: 5, triggerNames: ['Work', 'Sleep'] }]);
 });
@@ -29,7 +36,7 @@ test('a saved check-in is on Home after a restart', async () => {
 test('Save is disabled until a mood is chosen', async () => {
   await renderApp();
 
-  await press('Check in');
+  await pressControl('Check in');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -37,14 +44,14 @@ test('Save is disabled until a mood is chosen', async () => {
 test('choosing a mood plays a light haptic', async () => {
   const { services } = await renderApp();
 
-  await press('Okay');
+  await pressControl('Okay');
 
   expect(services.haptics.playedPatterns).toEqual(['light']);
 });
 
 test('two quick taps on Save store one check-in and count one event', async () => {
   const { database, services } = await renderApp();
-  await press('Good');
+  await pressControl('Good');
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
   await act(async () => {
@@ -60,7 +67,7 @@ test('Undo removes the check-in', async () => {
   const { database } = await renderApp();
   await logMood('Good');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(listAllCheckIns(database)).toEqual([]);
 });
@@ -69,11 +76,11 @@ test('Undo reopens the draft with its input', async () => {
   const { database } = await renderApp();
   await openDetailsStep();
   await enterText('Note', 'Long walk');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Undo');
-  await press('Great', 'radio');
-  await press('Save');
+  await pressControl('Undo');
+  await pressControl('Great', 'radio');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ mood: 5, note: 'Long walk' }]);
 });
@@ -83,7 +90,7 @@ test('Undo works from another tab', async () => {
   await logMood('Good');
   await openTab('Settings');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked();
 });
@@ -93,7 +100,7 @@ test('Undo closes the low-mood sheet', async () => {
   await logMood('Awful');
   expect(screen.getByText('That sounds hard')).toBeOnTheScreen();
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.queryByText('That sounds hard')).not.toBeOnTheScreen();
 });
@@ -103,7 +110,7 @@ test('a failed Undo says that the check-in is still saved', async () => {
   await logMood('Good');
   services.databaseStorage.state.isWriteFailing = true;
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText(/Your check-in is still saved/)).toBeOnTheScreen();
   expect(listAllCheckIns(database)).toHaveLength(1);
@@ -121,7 +128,7 @@ test('"Find someone to talk to" opens Resources', async () => {
   await renderApp();
   await logMood('Awful');
 
-  await press('Find someone to talk to');
+  await pressControl('Find someone to talk to');
 
   expect(screen.getByRole('tab', { name: 'Resources' })).toBeSelected();
 });
@@ -142,12 +149,12 @@ test('a failed write shows an error and keeps the input for a retry', async () =
   await enterText('Note', 'Keep this');
   services.databaseStorage.state.isWriteFailing = true;
 
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(listAllCheckIns(database)).toEqual([]);
 
   services.databaseStorage.state.isWriteFailing = false;
-  await press('Save');
+  await pressControl('Save');
   expect(listAllCheckIns(database)).toMatchObject([{ note: 'Keep this' }]);
 });
 
@@ -164,9 +171,9 @@ test('the toast is dismissed after its timeout', async () => {
 describe('closing the flow', () => {
   test('asks nothing when only a mood was chosen', async () => {
     await renderApp();
-    await press('Good');
+    await pressControl('Good');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('No check-ins yet today.')).toBeOnTheScreen();
   });
@@ -174,9 +181,9 @@ describe('closing the flow', () => {
   test('asks when a trigger is selected', async () => {
     await renderApp({ triggerNames: ['Work'] });
     await openTriggerStep();
-    await press('Work', 'checkbox');
+    await pressControl('Work', 'checkbox');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard this check-in?')).toBeOnTheScreen();
   });
@@ -186,8 +193,8 @@ describe('closing the flow', () => {
     await openDetailsStep();
     await enterText('Note', 'Not finished');
 
-    await press('Close');
-    await press('Keep editing');
+    await pressControl('Close');
+    await pressControl('Keep editing');
 
     expect(screen.getByDisplayValue('Not finished')).toBeOnTheScreen();
   });
@@ -197,8 +204,8 @@ describe('closing the flow', () => {
     await openDetailsStep();
     await enterText('Note', 'Never mind');
 
-    await press('Close');
-    await press('Discard');
+    await pressControl('Close');
+    await pressControl('Discard');
     await logMood('Okay');
 
     expect(listAllCheckIns(database)).toMatchObject([{ mood: 3, note: '' }]);

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { logMood, pickDateTime, press } from '../actions';
+import { logMood, pickDateTime, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { renderApp } from '../renderApp';
 
 async function chooseTime(localDate: string, localTime: string) {
-  await press(/^Change time/);
+  await pressControl(/^Change time/);
   await pickDateTime('Date', localDate);
   await pickDateTime('Time', localTime);
-  await press('Done');
+  await pressControl('Done');
 }
 
 test('a check-in stores its UTC offset and local date', async () => {
@@ -30,10 +30,10 @@ test('a check-in stores its UTC offset and local date', async () => {
 
 test('the time chip backdates a check-in', async () => {
   const { database } = await renderApp();
-  await press('Good');
+  await pressControl('Good');
 
   await chooseTime('2027-01-08', '21:15');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([
     { createdAt: '2027-01-09T05:15:00.000Z', localDate: '2027-01-08' },
@@ -45,10 +45,10 @@ test('backdating across a DST change stores the offset of that day', async () =>
     now: '2026-03-30T12:00:00+02:00',
     timeZone: 'Europe/Berlin',
   });
-  await press('Good');
+  await pressControl('Good');
 
   await chooseTime('2026-03-28', '12:00');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([
     { createdAt: '2026-03-28T11:00:00.000Z', timeZoneOffsetMinutes: 60 },
@@ -57,7 +57,7 @@ test('backdating across a DST change stores the offset of that day', async () =>
 
 test('a future time is refused with a message', async () => {
   await renderApp();
-  await press('Good');
+  await pressControl('Good');
 
   await chooseTime('2027-01-10', '18:55');
 
@@ -66,7 +66,7 @@ test('a future time is refused with a message', async () => {
 
 test('a time more than 30 days ago is refused with a message', async () => {
   await renderApp();
-  await press('Good');
+  await pressControl('Good');
 
   await chooseTime('2026-12-11', '18:49');
 
@@ -75,10 +75,10 @@ test('a time more than 30 days ago is refused with a message', async () => {
 
 test('a low mood on an earlier day shows no low-mood sheet', async () => {
   await renderApp();
-  await press('Low');
+  await pressControl('Low');
 
   await chooseTime('2027-01-09', '12:00');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Check-in saved')).toBeOnTheScreen();
   expect(screen.queryByText('That sounds hard')).not.toBeOnTheScreen();

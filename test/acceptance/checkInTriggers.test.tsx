@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listTriggers } from '../../src/db/triggers';
-import { addTrigger, enterText, openTriggerStep, press } from '../actions';
+import { addTrigger, enterText, openTriggerStep, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { renderApp } from '../renderApp';
 
@@ -24,7 +24,7 @@ test('tapping a suggestion creates and selects it in the same position', async (
   await renderApp();
   await openTriggerStep();
 
-  await press('Add Sleep');
+  await pressControl('Add Sleep');
 
   expect(screen.getByRole('checkbox', { name: 'Sleep' })).toBeChecked();
   expect(listChipLabels()).toEqual(['Add Work', 'Sleep', 'Add Friends']);
@@ -33,10 +33,10 @@ test('tapping a suggestion creates and selects it in the same position', async (
 test('a created suggestion keeps its position after Back and Next', async () => {
   await renderApp();
   await openTriggerStep();
-  await press('Add Friends');
+  await pressControl('Add Friends');
 
-  await press('Back');
-  await press('Next');
+  await pressControl('Back');
+  await pressControl('Next');
 
   expect(listChipLabels()).toEqual(['Add Work', 'Add Sleep', 'Friends']);
 });
@@ -78,9 +78,9 @@ test('a second tap deselects a trigger', async () => {
   const { database } = await renderApp({ triggerNames: ['Work'] });
   await openTriggerStep();
 
-  await press('Work', 'checkbox');
-  await press('Work', 'checkbox');
-  await press('Save');
+  await pressControl('Work', 'checkbox');
+  await pressControl('Work', 'checkbox');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ triggerNames: [] }]);
 });
@@ -90,7 +90,7 @@ test('a name that was typed but not added is saved with the check-in', async () 
   await openTriggerStep();
 
   await enterText('Add trigger', 'Commute');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([{ triggerNames: ['Commute'] }]);
 });

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSettings, updateSettings } from '../../src/db/settings';
-import { enterText, logMood, openDetailsStep, openTab, press } from '../actions';
+import {
+  enterText,
+  logMood,
+  openDetailsStep,
+  openTab,
+  pressControl,
+  waitForPaint,
+} from '../actions';
 import { listAllCheckIns } from '../database';
 import { shareExportAndBackup } from '../fileActions';
 import { enterPasscode, enterWrongPasscodes, renderLockedApp } from '../lockActions';
@@ -12,13 +19,14 @@ const checkIns = [{ note: NOTE }];
 
 async function openConfirmation() {
   await openTab('Settings');
-  await press('Delete all data');
-  await press('Delete all data');
+  await pressControl('Delete all data');
+  await pressControl('Delete all data');
 }
 
 async function confirmDeletion() {
   await openConfirmation();
-  await press('Delete everything');
+  await pressControl('Delete everything');
+  await waitForPaint();
 }
 
 test('returns to onboarding and leaves no note text in the database file', async () => {
@@ -38,7 +46,7 @@ test('deletes nothing when the confirmation is cancelled', async () => {
   const { database } = await renderApp({ checkIns });
   await openConfirmation();
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(listAllCheckIns(database)).toHaveLength(1);
 });
@@ -70,8 +78,8 @@ test('cancels the scheduled notifications', async () => {
     prepare: ({ notifier }) => void (notifier.state.permissionStatus = 'granted'),
   });
   await openTab('Settings');
-  await press('Add reminder');
-  await press('Save');
+  await pressControl('Add reminder');
+  await pressControl('Save');
   expect(services.notifier.state.pendingNotifications).toHaveLength(1);
 
   await confirmDeletion();
@@ -83,7 +91,7 @@ test('leaves no export or backup in the cache', async () => {
   const { services } = await renderApp({ checkIns });
   await openTab('Settings');
   await shareExportAndBackup();
-  await press('Back');
+  await pressControl('Back');
   expect(services.fileTransfer.state.cachedFileNames).toHaveLength(2);
 
   await confirmDeletion();
@@ -96,7 +104,7 @@ test('sends later events under a new install id', async () => {
   const previousInstallId = getSettings(database).installId;
   await confirmDeletion();
 
-  await press('Skip setup');
+  await pressControl('Skip setup');
 
   expect(services.analyticsTransport.events.at(-1)).toMatchObject({
     name: 'onboarding_completed',
@@ -110,7 +118,7 @@ test('keeps an analytics opt-out in force', async () => {
   });
   await confirmDeletion();
 
-  await press('Skip setup');
+  await pressControl('Skip setup');
   await logMood('Good');
 
   expect(services.analyticsTransport.events).toEqual([]);
@@ -162,9 +170,9 @@ test('discards a draft that the lock interrupted', async () => {
   await enterText('Note', NOTE);
   await services.passcodeStore.deleteHash();
   await leaveAndReturn(60_000);
-  await press('Start again empty');
-  await press('Erase and start again');
-  await press('Skip setup');
+  await pressControl('Start again empty');
+  await pressControl('Erase and start again');
+  await pressControl('Skip setup');
 
   await openDetailsStep();
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { logMood, pickDateTime, press } from '../actions';
-import { openExport, pressAndWait, shareFile } from '../fileActions';
+import { logMood, pickDateTime, pressControl } from '../actions';
+import { openExport, pressBusyButton, shareFile } from '../fileActions';
 import { parseCsv } from '../journalFiles';
 import { advanceTime, renderApp, type RenderOptions } from '../renderApp';
 
@@ -42,9 +42,9 @@ test('acceptance check 9: three check-ins export as a header and three rows', as
 
 test('acceptance check 11: a deleted check-in is absent from a new export', async () => {
   const { services } = await renderApp({ checkIns: [{ mood: 4 }, { mood: 5 }] });
-  await press(/^Good at/);
-  await press('Delete');
-  await press('Delete');
+  await pressControl(/^Good at/);
+  await pressControl('Delete');
+  await pressControl('Delete');
   await openExport();
 
   const text = await shareFile(services, 'Export');
@@ -70,7 +70,7 @@ test('a check-in keeps its date and time in the CSV after the zone changes', asy
 test('the file name has the local date at 23:30 in Los Angeles', async () => {
   const { services } = await renderExport({ now: '2027-01-10T23:30:00-08:00', checkIns: [{}] });
 
-  await pressAndWait('Export');
+  await pressBusyButton('Export');
 
   expect(services.fileTransfer.getLastSharedFile()).toMatchObject({
     name: 'checkins-20270110.csv',
@@ -101,10 +101,10 @@ describe('the date range', () => {
     expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
     expect(screen.getByText('4 check-ins over 4 days')).toBeOnTheScreen();
 
-    await press('90 days', 'radio');
+    await pressControl('90 days', 'radio');
     expect(screen.getByText('3 check-ins over 3 days')).toBeOnTheScreen();
 
-    await press('30 days', 'radio');
+    await pressControl('30 days', 'radio');
     expect(screen.getByText('1 check-in over 1 day')).toBeOnTheScreen();
   });
 
@@ -141,7 +141,7 @@ describe('the date range', () => {
 test('switching notes off empties only the note', async () => {
   const { services } = await renderExport({ checkIns: [PRIVATE_CHECK_IN] });
 
-  await press('Include notes', 'switch');
+  await pressControl('Include notes', 'switch');
 
   expect(parseCsv(await shareFile(services, 'Export'))).toMatchObject([
     { note: '', place: 'Riverside', latitude: '45.51', longitude: '-122.67' },
@@ -151,7 +151,7 @@ test('switching notes off empties only the note', async () => {
 test('switching places off empties the place and its coordinates', async () => {
   const { services } = await renderExport({ checkIns: [PRIVATE_CHECK_IN] });
 
-  await press('Include places', 'switch');
+  await pressControl('Include places', 'switch');
 
   expect(parseCsv(await shareFile(services, 'Export'))).toMatchObject([
     { note: 'A private thought', place: '', latitude: '', longitude: '' },
@@ -173,10 +173,10 @@ test('the busy state shows before the work starts, and a second tap is ignored',
 
 test('a failed export shows a message, keeps the options and can be retried', async () => {
   const { services } = await renderExport({ checkIns: [PRIVATE_CHECK_IN] });
-  await press('Include notes', 'switch');
+  await pressControl('Include notes', 'switch');
   services.fileTransfer.state.isFailing = true;
 
-  await pressAndWait('Export');
+  await pressBusyButton('Export');
   expect(screen.getByText(/^Couldn’t export/)).toBeOnTheScreen();
 
   services.fileTransfer.state.isFailing = false;
@@ -187,7 +187,7 @@ describe('an expired export', () => {
   test.each(['restartApp', 'leaveAndReturn'] as const)('is deleted by %s', async (action) => {
     const app = await renderExport();
     const { state } = app.services.fileTransfer;
-    await pressAndWait('Export');
+    await pressBusyButton('Export');
     expect(state.cachedFileNames).toHaveLength(1);
     state.areCachedFilesExpired = true;
 

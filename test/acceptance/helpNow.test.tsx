@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { hideResource } from '../../src/db/resources';
 import { getSettings, updateSettings } from '../../src/db/settings';
-import { press } from '../actions';
+import { pressControl } from '../actions';
 import { renderLockedApp } from '../lockActions';
 import { renderApp } from '../renderApp';
 import { seedResource } from '../resources';
@@ -14,14 +14,14 @@ async function openHelpAfterFailedLaunch(regionCode: string | null) {
       locale.state.regionCode = regionCode;
     },
   });
-  await press('Get help now');
+  await pressControl('Get help now');
   return app;
 }
 
 test('a crisis line can be called after a failed launch', async () => {
   const { services } = await openHelpAfterFailedLaunch('AU');
 
-  await press(/^Lifeline, Call/);
+  await pressControl(/^Lifeline, Call/);
 
   expect(services.links.openedLinks).toEqual([{ kind: 'phone', phoneNumber: '131114' }]);
 });
@@ -36,8 +36,8 @@ test('an unknown region gets the banner and the international directory', async 
 test('a wrong region can be changed in the sheet', async () => {
   await openHelpAfterFailedLaunch('US');
 
-  await press('Region, United States');
-  await press('New Zealand', 'radio');
+  await pressControl('Region, United States');
+  await pressControl('New Zealand', 'radio');
 
   expect(screen.getByText('Call 1737 · 24/7')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Call 111 (New Zealand)' })).toBeOnTheScreen();
@@ -47,9 +47,9 @@ test('a call that fails shows the number, and closing that returns to the lines'
   const { services } = await openHelpAfterFailedLaunch('GB');
   services.links.state.isFailing = true;
 
-  await press(/^Samaritans/);
+  await pressControl(/^Samaritans/);
   expect(screen.getByText('116 123')).toBeOnTheScreen();
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Samaritans')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ describe('on the lock screen', () => {
         hideResource(database, 'gb-shout-text');
       },
     });
-    await press('Get help now');
+    await pressControl('Get help now');
     return app;
   }
 
@@ -77,8 +77,8 @@ describe('on the lock screen', () => {
   test('a region chosen in the sheet is not stored', async () => {
     const { database } = await openHelpWhileLocked();
 
-    await press('Region, United Kingdom');
-    await press('Spain', 'radio');
+    await pressControl('Region, United Kingdom');
+    await pressControl('Spain', 'radio');
 
     expect(getSettings(database).regionCode).toBe('GB');
   });

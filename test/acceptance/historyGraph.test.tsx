@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Circle, Path } from 'react-native-svg';
 
-import { logMood, openTab, press } from '../actions';
+import { logMood, openTab, pressControl } from '../actions';
 import { listEventNames } from '../analytics';
 import type { CheckInSeed } from '../database';
 import { getCard, getTimeDaysAgo, listRowMoods } from '../historyActions';
@@ -33,7 +33,7 @@ test('without check-ins, History shows its empty state and offers a check-in', a
   await openGraph([]);
   expect(screen.getByText('Your check-ins will appear here.')).toBeOnTheScreen();
 
-  await press('Check in');
+  await pressControl('Check in');
 
   expect(screen.getByText('Pick the closest one.')).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ test.each([
 ])('the range %s covers %s', async (option, rangeText, countLabel) => {
   await openGraph([6, 7, 89, 90].map((daysAgo) => createSeed(daysAgo)));
 
-  await press(option, 'radio');
+  await pressControl(option, 'radio');
 
   expect(screen.getByText(`Daily average · ${rangeText}`)).toBeOnTheScreen();
   expect(screen.getByLabelText(countLabel)).toBeOnTheScreen();
@@ -98,8 +98,8 @@ test('the arrows stop at the first check-in and at today', async () => {
   await openGraph([createSeed(65)]);
   expect(screen.getByRole('button', { name: 'Later period' })).toBeDisabled();
 
-  await press('Earlier period');
-  await press('Earlier period');
+  await pressControl('Earlier period');
+  await pressControl('Earlier period');
 
   expect(screen.getByText('Daily average · Oct 13 – Nov 11, 2026')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Earlier period' })).toBeDisabled();
@@ -107,10 +107,10 @@ test('the arrows stop at the first check-in and at today', async () => {
 
 test.each(['Later period', 'Back to today'])('"%s" returns to the latest period', async (name) => {
   await openGraph([createSeed(65)]);
-  await press('Earlier period');
-  await press('90 days', 'radio');
+  await pressControl('Earlier period');
+  await pressControl('90 days', 'radio');
 
-  await press(name);
+  await pressControl(name);
 
   expect(screen.getByText('Daily average · Oct 13 – Jan 10')).toBeOnTheScreen();
 });
@@ -129,7 +129,7 @@ test('the selected day shows its average to one decimal and opens its check-ins'
     ...([4, 4, 5] as const).map((mood) => createSeed(1, { mood })),
   ]);
 
-  await press('Sat, Jan 9, 4.3 from 3 check-ins');
+  await pressControl('Sat, Jan 9, 4.3 from 3 check-ins');
 
   expect(listRowMoods()).toEqual(['Great', 'Good', 'Good']);
 });
@@ -148,7 +148,7 @@ test('a bar opens the list filtered to its trigger and the period', async () => 
     createSeed(40, { mood: 1, triggerNames: ['Work'] }),
   ]);
 
-  await press('Work, 2 check-ins: 1 Low, 1 Good');
+  await pressControl('Work, 2 check-ins: 1 Low, 1 Good');
 
   expect(listRowMoods()).toEqual(['Good', 'Low']);
   expect(screen.getByRole('button', { name: 'Date filter, Dec 12 – Jan 10' })).toBeOnTheScreen();
@@ -184,7 +184,7 @@ describe('What stands out', () => {
   test('states a finding over 90 days, whatever the range', async () => {
     await openGraph(createFriendsPattern(0));
 
-    await press('7 days', 'radio');
+    await pressControl('7 days', 'radio');
 
     const card = getCard('What stands out');
     expect(card.getByText(/in the 90 days to Jan 10/)).toBeOnTheScreen();
@@ -196,7 +196,7 @@ describe('What stands out', () => {
     await openGraph(createFriendsPattern(90));
     expect(screen.getByText('Nothing stands out, and that’s okay')).toBeOnTheScreen();
 
-    await press('Earlier period');
+    await pressControl('Earlier period');
 
     expect(screen.getByText('Days with Friends were 1.0 higher')).toBeOnTheScreen();
   });
@@ -205,8 +205,8 @@ describe('What stands out', () => {
 test('a day of an earlier month opens from the calendar', async () => {
   await openGraph([createSeed(0), createSeed(10, { mood: 2 })]);
 
-  await press('Earlier month');
-  await press('Thursday, December 31, Low, 2.0 from 1 check-in');
+  await pressControl('Earlier month');
+  await pressControl('Thursday, December 31, Low, 2.0 from 1 check-in');
 
   expect(screen.getByRole('heading', { name: 'Thursday, December 31, 2026' })).toBeOnTheScreen();
   expect(listRowMoods()).toEqual(['Low']);
@@ -214,10 +214,10 @@ test('a day of an earlier month opens from the calendar', async () => {
 
 test('switching to the list and back keeps the period', async () => {
   await openGraph([createSeed(65)]);
-  await press('Earlier period');
+  await pressControl('Earlier period');
 
-  await press('List', 'radio');
-  await press('Graph', 'radio');
+  await pressControl('List', 'radio');
+  await pressControl('Graph', 'radio');
 
   expect(screen.getByText('Daily average · Nov 12 – Dec 11, 2026')).toBeOnTheScreen();
 });
@@ -225,7 +225,7 @@ test('switching to the list and back keeps the period', async () => {
 test('each visit to History counts one analytics event', async () => {
   const { services } = await openGraph([createSeed(0)]);
 
-  await press('List', 'radio');
+  await pressControl('List', 'radio');
   await openTab('Home');
   await openTab('History');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, logMood, openTab, pickDateTime, press } from '../actions';
+import { enterText, logMood, openTab, pickDateTime, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { getCard, openHistoryList, openOnlyCheckIn } from '../historyActions';
 import { renderApp } from '../renderApp';
@@ -17,7 +17,7 @@ test('a check-in keeps its date and time after a flight west to the previous day
 
   await openTab('History');
   expect(screen.getByLabelText('Wed, May 27, 4.0 from 1 check-in')).toBeOnTheScreen();
-  await press('List', 'radio');
+  await pressControl('List', 'radio');
   expect(screen.getByRole('heading', { name: 'Wednesday, May 27' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Good at 12:30\sAM/ })).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ test('the week that includes a DST change has each date once', async () => {
   });
 
   await openTab('History');
-  await press('7 days', 'radio');
+  await pressControl('7 days', 'radio');
 
   const card = getCard('Mood over time');
   expect(card.getByText('Daily average · Mar 24 – Mar 30')).toBeOnTheScreen();
@@ -50,19 +50,19 @@ test('moving a check-in across midnight updates both averages and keeps its step
     ],
   });
   await openHistoryList();
-  await press(/^Great at /);
-  await press('Edit');
+  await pressControl(/^Great at /);
+  await pressControl('Edit');
 
-  await press(/^Change time/);
+  await pressControl(/^Change time/);
   await pickDateTime('Date', '2026-10-01');
   await pickDateTime('Time', '23:55');
-  await press('Done');
-  await press('Save');
+  await pressControl('Done');
+  await pressControl('Save');
 
   expect(screen.getByText('Thu, Oct 1 · 11:55 PM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Steps, 40')).toBeOnTheScreen();
-  await press('Back');
-  await press('Graph', 'radio');
+  await pressControl('Back');
+  await pressControl('Graph', 'radio');
   expect(screen.getByLabelText(/October 1, Good, 3.5 from 2/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/October 2, Okay, 3.0 from 1/)).toBeOnTheScreen();
 });
@@ -71,12 +71,12 @@ test('editing the note of a check-in from another zone keeps its time and offset
   const { database } = await renderApp({ checkIns: [{ recordedAt: '2027-01-08T00:30:20+05:45' }] });
   await openHistoryList();
   await openOnlyCheckIn();
-  await press('Edit');
-  await press('Next');
-  await press('Next');
+  await pressControl('Edit');
+  await pressControl('Next');
+  await pressControl('Next');
 
   await enterText('Note', 'Written later');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listAllCheckIns(database)).toMatchObject([
     {

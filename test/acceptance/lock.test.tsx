@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/db/settings';
-import { enterText, logMood, openDetailsStep, openTab, press } from '../actions';
+import { enterText, logMood, openDetailsStep, openTab, pressControl } from '../actions';
 import { enterPasscode, expectHome, queryLockScreen, renderLockedApp } from '../lockActions';
 import { advanceTime, renderApp } from '../renderApp';
 
@@ -12,9 +12,9 @@ const INCLUDING_HIDDEN = { includeHiddenElements: true };
 describe('keypad', () => {
   test('removes the last digit', async () => {
     await renderLockedApp();
-    await press('9');
+    await pressControl('9');
 
-    await press('Delete digit');
+    await pressControl('Delete digit');
     await enterPasscode();
 
     expectHome();
@@ -25,14 +25,14 @@ describe('keypad', () => {
       prepare: (_, database) => updateSettings(database, { regionCode: 'GB' }),
     });
 
-    await press('Get help now');
+    await pressControl('Get help now');
 
     expect(screen.getByRole('button', { name: /^Samaritans/ })).toBeOnTheScreen();
   });
 
   test('discards a partial entry when the app returns from the background', async () => {
     const { leaveAndReturn } = await renderLockedApp();
-    await press('9');
+    await pressControl('9');
 
     await leaveAndReturn(2000);
 
@@ -123,9 +123,9 @@ describe('locking', () => {
   test('closes an open sheet and its picker', async () => {
     const { leaveAndReturn } = await renderLockedApp();
     await enterPasscode();
-    await press('Okay');
-    await press(/^Change time/);
-    await press(/^Date, /);
+    await pressControl('Okay');
+    await pressControl(/^Change time/);
+    await pressControl(/^Date, /);
 
     await leaveAndReturn(60_000);
 

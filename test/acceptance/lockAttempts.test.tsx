@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSettings } from '../../src/db/settings';
-import { press } from '../actions';
+import { pressControl } from '../actions';
 import {
   enterPasscode,
   enterWrongPasscodes,
@@ -131,7 +131,7 @@ describe('attempt limit', () => {
     await renderLockedApp();
     await enterWrongPasscodes(5);
 
-    await press('Forgot it?');
+    await pressControl('Forgot it?');
     await advanceTime(30_000);
 
     expect(screen.getByText(/Reinstalling Clearing removes the passcode/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getSettings, updateSettings } from '../../src/db/settings';
-import { openTab, press } from '../actions';
+import { openTab, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import type { FakeServices } from '../fakes/createFakeServices';
 import {
@@ -60,7 +60,7 @@ describe('biometrics', () => {
     await enterWrongPasscodes(2);
     services.biometrics.state.isMatch = true;
 
-    await press(BIOMETRIC_LABEL);
+    await pressControl(BIOMETRIC_LABEL);
 
     expect(queryHomeTab()).toBeSelected();
     expect(getSettings(database).failedAttemptCount).toBe(0);
@@ -89,7 +89,7 @@ describe('biometrics', () => {
 
     await enterPasscode();
     await openTab('Settings');
-    await press(/^Passcode/);
+    await pressControl(/^Passcode/);
 
     expect(screen.queryByRole('switch', { name: /^Use / })).toBeNull();
   });
@@ -111,10 +111,10 @@ describe('biometrics', () => {
       const { services, database } = await renderLockedApp();
       await enterPasscode();
       await openTab('Settings');
-      await press(/^Passcode/);
+      await pressControl(/^Passcode/);
       services.biometrics.state.isMatch = isMatch;
 
-      await press(BIOMETRIC_LABEL, 'switch');
+      await pressControl(BIOMETRIC_LABEL, 'switch');
 
       expect(getSettings(database).isBiometricsEnabled).toBe(isMatch);
     },
@@ -129,7 +129,7 @@ describe('a missing hash', () => {
   test('keeps the journal locked and unchanged', async () => {
     const { database } = await renderWithoutHash();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Your passcode is still missing.')).toBeOnTheScreen();
     expect(queryHomeTab()).toBeNull();
@@ -140,7 +140,7 @@ describe('a missing hash', () => {
     const { services } = await renderWithoutHash();
     await services.passcodeStore.writeHash('v1:salt:digest');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(queryLockScreen()).toBeOnTheScreen();
   });
@@ -148,7 +148,7 @@ describe('a missing hash', () => {
   test('lets a biometric match set a new passcode', async () => {
     const { services, restartApp } = await renderWithoutHash();
     services.biometrics.state.isMatch = true;
-    await press(BIOMETRIC_LABEL);
+    await pressControl(BIOMETRIC_LABEL);
     await enterPasscode('1357');
     await enterPasscode('1357');
     expect(queryHomeTab()).toBeSelected();
@@ -163,7 +163,7 @@ describe('a missing hash', () => {
   test('discards that match after 60 s in the background', async () => {
     const { services, leaveAndReturn } = await renderWithoutHash();
     services.biometrics.state.isMatch = true;
-    await press(BIOMETRIC_LABEL);
+    await pressControl(BIOMETRIC_LABEL);
     services.biometrics.state.isMatch = false;
 
     await leaveAndReturn(60_000);
@@ -174,8 +174,8 @@ describe('a missing hash', () => {
   test('offers to erase the journal, which leads to onboarding', async () => {
     const { database } = await renderWithoutHash();
 
-    await press('Start again empty');
-    await press('Erase and start again');
+    await pressControl('Start again empty');
+    await pressControl('Erase and start again');
 
     expect(screen.getByText('Welcome to Clearing')).toBeOnTheScreen();
     expect(listAllCheckIns(database)).toEqual([]);

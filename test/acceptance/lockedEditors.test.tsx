@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, openTab, press } from '../actions';
+import { enterText, openTab, pressControl } from '../actions';
 import { createPickedFile } from '../fakes/fakeFileTransfer';
-import { openBackup, pressAndWait, shareFile } from '../fileActions';
+import { openBackup, pressBusyButton, shareFile } from '../fileActions';
 import { enterPasscode, renderLockedApp } from '../lockActions';
 
 async function openEditor(tabName: string, buttonName: string) {
   const { leaveAndReturn } = await renderLockedApp();
   await enterPasscode();
   await openTab(tabName);
-  await press(buttonName);
+  await pressControl(buttonName);
   return async function lockAndUnlock() {
     await leaveAndReturn(60_000);
     await enterPasscode();
@@ -31,7 +31,7 @@ test.each([
 
 test("a reminder's changed weekdays are back after unlocking", async () => {
   const lockAndUnlock = await openEditor('Settings', 'Add reminder');
-  await press('Monday', 'checkbox');
+  await pressControl('Monday', 'checkbox');
 
   await lockAndUnlock();
 
@@ -49,7 +49,7 @@ test('an editor without input does not reopen', async () => {
 test('a saved editor does not reopen', async () => {
   const lockAndUnlock = await openEditor('Self-Care', 'Add task');
   await enterText('Title', 'Stretch');
-  await press('Save');
+  await pressControl('Save');
 
   await lockAndUnlock();
 
@@ -61,13 +61,13 @@ test('a backup picked after 60 s in the picker is previewed after unlocking', as
   await enterPasscode();
   await openBackup();
   const backupText = await shareFile(services, 'Back up');
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   let closePicker;
   services.fileTransfer.pickFile = async (readFile) => {
     await new Promise((resolve) => (closePicker = resolve));
     return readFile(createPickedFile('picked.json', backupText));
   };
-  await pressAndWait('Choose a backup file');
+  await pressBusyButton('Choose a backup file');
 
   await leaveAndReturn(60_000);
   await act(async () => closePicker());

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listTriggers } from '../../src/db/triggers';
-import { addTrigger, enterText, openTab, openTriggerStep, press } from '../actions';
+import { addTrigger, enterText, openTab, openTriggerStep, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { renderApp } from '../renderApp';
 
@@ -12,19 +12,19 @@ async function openManageTriggers() {
     checkIns: [{ triggerNames: ['Commute'] }, { triggerNames: ['Commute'] }],
   });
   await openTab('Settings');
-  await press(/^Manage triggers/);
+  await pressControl(/^Manage triggers/);
   return app;
 }
 
 async function renameTrigger(name: string, newName: string) {
-  await press(`Rename ${name}`);
+  await pressControl(`Rename ${name}`);
   await enterText('Name', newName);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function deleteTrigger(name: string) {
-  await press(`Delete ${name}`);
-  await press('Delete');
+  await pressControl(`Delete ${name}`);
+  await pressControl('Delete');
 }
 
 test('lists each trigger with its use count, most used first', async () => {
@@ -110,7 +110,7 @@ test('deleting a trigger in use keeps it on past check-ins and hides it from the
   const { database } = await openManageTriggers();
 
   await deleteTrigger('Commute');
-  await press('Back');
+  await pressControl('Back');
   await openTab('Home');
   await openTriggerStep();
 
@@ -120,7 +120,7 @@ test('deleting a trigger in use keeps it on past check-ins and hides it from the
 });
 
 test.each([
-  ['its Restore button', () => press('Restore Commute')],
+  ['its Restore button', () => pressControl('Restore Commute')],
   ['adding its name', () => addTrigger('commute')],
 ])('an archived trigger is restored by %s', async (_, restoreTrigger) => {
   const { database } = await openManageTriggers();
@@ -151,7 +151,7 @@ describe('when the write fails', () => {
 
   test.each([
     ['deleting', () => deleteTrigger('CAFÉ')],
-    ['restoring', () => press('Restore Commute')],
+    ['restoring', () => pressControl('Restore Commute')],
   ])('%s is reported and changes nothing', async (_, changeTrigger) => {
     const { services, database } = await openManageTriggers();
     await deleteTrigger('Commute');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '../actions';
+import { pressControl } from '../actions';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { renderApp } from '../renderApp';
 
@@ -11,14 +11,14 @@ function listPermissionStatuses({ health, location }: FakeServices) {
 test('"Skip setup" goes straight to an empty Home', async () => {
   await renderApp({ isFirstLaunch: true });
 
-  await press('Skip setup');
+  await pressControl('Skip setup');
 
   expect(screen.getByText('No check-ins yet today.')).toBeOnTheScreen();
 });
 
 test('onboarding appears on the first launch only', async () => {
   const { restartApp } = await renderApp({ isFirstLaunch: true });
-  await press('Skip setup');
+  await pressControl('Skip setup');
 
   await restartApp();
 
@@ -28,9 +28,9 @@ test('onboarding appears on the first launch only', async () => {
 test('accepting each step requests its permission', async () => {
   const { services } = await renderApp({ isFirstLaunch: true });
 
-  await press('Continue');
-  await press('Add my steps');
-  await press('Add my location');
+  await pressControl('Continue');
+  await pressControl('Add my steps');
+  await pressControl('Add my location');
 
   expect(listPermissionStatuses(services)).toEqual(['granted', 'granted']);
 });
@@ -38,10 +38,10 @@ test('accepting each step requests its permission', async () => {
 test('skipping each step reaches Home and requests nothing', async () => {
   const { services } = await renderApp({ isFirstLaunch: true });
 
-  await press('Continue');
-  await press('Skip');
-  await press('Skip');
-  await press('Skip');
+  await pressControl('Continue');
+  await pressControl('Skip');
+  await pressControl('Skip');
+  await pressControl('Skip');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   expect(listPermissionStatuses(services)).toEqual(['undetermined', 'undetermined']);
@@ -50,9 +50,9 @@ test('skipping each step reaches Home and requests nothing', async () => {
 test('a denied request continues to the next step', async () => {
   const { services } = await renderApp({ isFirstLaunch: true });
   services.health.state.promptAnswer = 'denied';
-  await press('Continue');
+  await pressControl('Continue');
 
-  await press('Add my steps');
+  await pressControl('Add my steps');
 
   expect(screen.getByRole('button', { name: 'Add my location' })).toBeOnTheScreen();
 });
@@ -60,9 +60,9 @@ test('a denied request continues to the next step', async () => {
 test('a failed request says so and stays on its step', async () => {
   const { services } = await renderApp({ isFirstLaunch: true });
   jest.spyOn(services.health, 'requestPermission').mockRejectedValue(new Error('Service failed'));
-  await press('Continue');
+  await pressControl('Continue');
 
-  await press('Add my steps');
+  await pressControl('Add my steps');
 
   expect(screen.getByText(/couldn’t ask for permission/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add my steps' })).toBeEnabled();
@@ -72,7 +72,7 @@ test('a phone without a health store says so', async () => {
   const { services } = await renderApp({ isFirstLaunch: true });
   services.health.state.permissionStatus = 'unavailable';
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByRole('button', { name: 'Not available on this phone' })).toBeDisabled();
 });
@@ -81,7 +81,7 @@ test('a failed write keeps the user on the privacy note with a message', async (
   const { services } = await renderApp({ isFirstLaunch: true });
   services.databaseStorage.state.isWriteFailing = true;
 
-  await press('Skip setup');
+  await pressControl('Skip setup');
 
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Skip setup' })).toBeOnTheScreen();

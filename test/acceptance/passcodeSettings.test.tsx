@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_PASSCODE } from '../../dev/testPasscode';
 import { getSettings } from '../../src/db/settings';
-import { openTab, press } from '../actions';
+import { openTab, pressControl } from '../actions';
 import {
   enterPasscode,
   enterWrongPasscodes,
@@ -15,13 +15,13 @@ const NEW_PASSCODE = '1357';
 
 async function openPasscodeSettings() {
   await openTab('Settings');
-  await press(/^Passcode/);
+  await pressControl(/^Passcode/);
 }
 
 async function startSettingPasscode() {
   const app = await renderApp();
   await openPasscodeSettings();
-  await press('Require passcode', 'switch');
+  await pressControl('Require passcode', 'switch');
   return app;
 }
 
@@ -99,12 +99,12 @@ describe('setting a passcode', () => {
 
   test('in onboarding, warns that there is no recovery and then opens Home', async () => {
     const { restartApp } = await renderApp({ isFirstLaunch: true });
-    await press('Continue');
-    await press('Skip');
-    await press('Skip');
+    await pressControl('Continue');
+    await pressControl('Skip');
+    await pressControl('Skip');
     expect(screen.getByText(/you have to reinstall/)).toBeOnTheScreen();
 
-    await press('Set a passcode');
+    await pressControl('Set a passcode');
     await enterPasscodeTwice();
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 
@@ -116,7 +116,7 @@ describe('setting a passcode', () => {
 describe('changing the passcode', () => {
   test('replaces the old one', async () => {
     const { restartApp } = await unlockAndOpenPasscodeSettings();
-    await press('Change passcode');
+    await pressControl('Change passcode');
     await enterPasscode();
     await enterPasscodeTwice();
     await restartApp();
@@ -131,7 +131,7 @@ describe('changing the passcode', () => {
   test('uses a new salt for the same digits', async () => {
     const { services } = await unlockAndOpenPasscodeSettings();
     const previousDigest = services.passcodeStore.state.hash!.slice(-64);
-    await press('Change passcode');
+    await pressControl('Change passcode');
     await enterPasscode();
 
     await enterPasscodeTwice(TEST_PASSCODE);
@@ -141,7 +141,7 @@ describe('changing the passcode', () => {
 
   test('needs the current one', async () => {
     await unlockAndOpenPasscodeSettings();
-    await press('Change passcode');
+    await pressControl('Change passcode');
 
     await enterWrongPasscodes(1);
 
@@ -153,7 +153,7 @@ describe('changing the passcode', () => {
 describe('turning the passcode off', () => {
   test('clears the hash and the app switcher protection', async () => {
     const { services } = await unlockAndOpenPasscodeSettings();
-    await press('Require passcode', 'switch');
+    await pressControl('Require passcode', 'switch');
 
     await enterPasscode();
 
@@ -164,7 +164,7 @@ describe('turning the passcode off', () => {
 
   test('keeps the hash when the database write fails', async () => {
     const { services } = await unlockAndOpenPasscodeSettings();
-    await press('Require passcode', 'switch');
+    await pressControl('Require passcode', 'switch');
     services.databaseStorage.state.isWriteFailing = true;
 
     await enterPasscode();
@@ -176,7 +176,7 @@ describe('turning the passcode off', () => {
   test('succeeds and says so when the hash cannot be deleted', async () => {
     const { services } = await unlockAndOpenPasscodeSettings();
     jest.spyOn(services.passcodeStore, 'deleteHash').mockRejectedValue(new Error('Disk full'));
-    await press('Require passcode', 'switch');
+    await pressControl('Require passcode', 'switch');
 
     await enterPasscode();
 
@@ -187,16 +187,16 @@ describe('turning the passcode off', () => {
 
 test('every prompt shares one attempt counter', async () => {
   const { leaveAndReturn } = await unlockAndOpenPasscodeSettings();
-  await press('Change passcode');
+  await pressControl('Change passcode');
   await enterWrongPasscodes(1);
-  await press('Back');
-  await press('Require passcode', 'switch');
+  await pressControl('Back');
+  await pressControl('Require passcode', 'switch');
   await enterWrongPasscodes(2);
-  await press('Back');
-  await press('Back');
-  await press('Delete all data');
-  await press('Delete all data');
-  await press('Delete everything');
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('Delete all data');
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
   await enterWrongPasscodes(1);
   await leaveAndReturn(60_000);
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, logMood, openTab, press } from '../actions';
+import { enterText, logMood, openTab, pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { enterPasscode, renderLockedApp } from '../lockActions';
 import { advanceTime, renderApp } from '../renderApp';
@@ -13,13 +13,13 @@ async function tapReminder({ notifier }, kind) {
 }
 
 async function openEdit() {
-  await press(/^Low at/);
-  await press('Edit');
+  await pressControl(/^Low at/);
+  await pressControl('Edit');
 }
 
 async function saveGreatMood() {
-  await press('Great', 'radio');
-  await press('Save');
+  await pressControl('Great', 'radio');
+  await pressControl('Save');
 }
 
 test('a check-in tap starts a new check-in in place of an untouched edit', async () => {
@@ -49,7 +49,7 @@ test('a check-in tap while locked also replaces an untouched edit', async () => 
 test('a task tap over an editor and an empty draft closes the draft and asks', async () => {
   const { services } = await renderApp();
   await openTab('Self-Care');
-  await press('Add task');
+  await pressControl('Add task');
   await enterText('Title', 'Half a thought');
   await tapReminder(services, 'checkin');
 

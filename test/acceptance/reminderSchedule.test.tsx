@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteReminder, listReminders } from '../../src/db/reminders';
 import { runTransaction } from '../../src/db/transaction';
-import { logMood, openTab, press } from '../actions';
+import { logMood, openTab, pressControl } from '../actions';
 import { listSchedule, renderWithPermission, seedReminder } from '../reminders';
 import { advanceTime } from '../renderApp';
 
@@ -84,8 +84,8 @@ test('a reminder switched off during a slow schedule call is cancelled', async (
   });
   await openTab('Settings');
 
-  await press(EVENING_SWITCH, 'switch');
-  await press(EVENING_SWITCH, 'switch');
+  await pressControl(EVENING_SWITCH, 'switch');
+  await pressControl(EVENING_SWITCH, 'switch');
   await advanceTime(5000);
 
   expect(services.notifier.calls).toMatchObject([{ method: 'schedule' }, { method: 'cancel' }]);
@@ -111,9 +111,9 @@ test('Try again repeats a failed cancellation', async () => {
   const { services } = await renderWithPermission(seedReminder);
   jest.spyOn(services.notifier, 'cancel').mockRejectedValueOnce(new Error('Service unavailable'));
   await openTab('Settings');
-  await press(EVENING_SWITCH, 'switch');
+  await pressControl(EVENING_SWITCH, 'switch');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.queryByText(SYNC_ERROR)).toBeNull();
   expect(listSchedule(services.notifier)).toEqual([]);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { ReminderKind } from '../../src/domain/reminder';
-import { enterText, openDetailsStep, openTab, pickDateTime, press } from '../actions';
+import { enterText, openDetailsStep, openTab, pickDateTime, pressControl } from '../actions';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { enterPasscode, queryLockScreen, renderLockedApp } from '../lockActions';
 import { renderWithPermission } from '../reminders';
@@ -34,9 +34,9 @@ async function tapFromBackground(services: FakeServices, kind: ReminderKind, dur
 test('acceptance check 8: a reminder 2 minutes ahead arrives, and its tap opens the flow', async () => {
   const { services } = await renderWithPermission();
   await openTab('Settings');
-  await press('Add reminder');
+  await pressControl('Add reminder');
   await pickDateTime('Time', '18:52');
-  await press('Save');
+  await pressControl('Save');
 
   await act(async () => services.lifecycle.setState('background'));
   expect(services.notifier.listDeliveredNotifications()).toEqual([]);
@@ -73,7 +73,7 @@ describe.each(DESTINATIONS)('a tap on a $kind reminder', ({ kind, queryDestinati
     expect(queryDestination()).toBeNull();
     await enterPasscode();
     expect(queryDestination()).toBeOnTheScreen();
-    if (kind === 'checkin') await press('Close');
+    if (kind === 'checkin') await pressControl('Close');
 
     await leaveAndReturn(MINUTE_MS);
     await enterPasscode();
@@ -100,7 +100,7 @@ test('after unlocking, the flow is on top of Home', async () => {
   await tapFromBackground(services, 'checkin', MINUTE_MS);
   await enterPasscode();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
@@ -108,7 +108,7 @@ test('after unlocking, the flow is on top of Home', async () => {
 test('a second tap opens the flow again', async () => {
   const { services } = await renderApp();
   await tapFromBackground(services, 'checkin');
-  await press('Close');
+  await pressControl('Close');
 
   await tapFromBackground(services, 'checkin');
 
@@ -119,7 +119,7 @@ test('a tap during onboarding is dropped', async () => {
   const { services } = await renderApp({ isFirstLaunch: true });
   await tapFromBackground(services, 'checkin');
 
-  await press('Skip setup');
+  await pressControl('Skip setup');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
@@ -127,7 +127,7 @@ test('a tap during onboarding is dropped', async () => {
 test('an open sheet does not cover the tapped check-in', async () => {
   const { services } = await renderApp();
   await openTab('Resources');
-  await press(/^Region, /);
+  await pressControl(/^Region, /);
 
   await tapFromBackground(services, 'checkin');
 
@@ -142,7 +142,7 @@ describe('with unsaved input', () => {
 
   async function typeTaskTitle() {
     await openTab('Self-Care');
-    await press('Add task');
+    await pressControl('Add task');
     await enterText('Title', 'Half a thought');
   }
 
@@ -160,7 +160,7 @@ describe('with unsaved input', () => {
     await typeTaskTitle();
 
     await tapFromBackground(services, 'checkin');
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
@@ -170,9 +170,9 @@ describe('with unsaved input', () => {
     await typeTaskTitle();
     await tapFromBackground(services, 'checkin');
 
-    await press('Good', 'radio');
-    await press('Save');
-    await press('Keep editing');
+    await pressControl('Good', 'radio');
+    await pressControl('Save');
+    await pressControl('Keep editing');
 
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
@@ -185,7 +185,7 @@ describe('with unsaved input', () => {
     await typeInput();
 
     await tapFromBackground(services, 'task');
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
@@ -197,7 +197,7 @@ describe('with unsaved input', () => {
     await tapFromBackground(services, 'task', MINUTE_MS);
     await enterPasscode();
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(queryChecklist()).toBeOnTheScreen();
   });

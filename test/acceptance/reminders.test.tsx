@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listReminders } from '../../src/db/reminders';
-import { openTab, pickDateTime, press } from '../actions';
+import { openTab, pickDateTime, pressControl } from '../actions';
 import { listSchedule, renderWithPermission, seedNotifications, seedReminder } from '../reminders';
 import { renderApp } from '../renderApp';
 
@@ -10,9 +10,9 @@ const EVENING_SWITCH = /^8:30\sPM, Every day/;
 
 async function addReminder(time: string) {
   await openTab('Settings');
-  await press('Add reminder');
+  await pressControl('Add reminder');
   await pickDateTime('Time', time);
-  await press('Save');
+  await pressControl('Save');
 }
 
 function getEveningSwitch() {
@@ -35,11 +35,11 @@ describe('editing', () => {
   test('each chosen weekday gets its own notification', async () => {
     const { services } = await renderApp();
     await openTab('Settings');
-    await press('Add reminder');
+    await pressControl('Add reminder');
 
-    await press('Saturday', 'checkbox');
-    await press('Sunday', 'checkbox');
-    await press('Save');
+    await pressControl('Saturday', 'checkbox');
+    await pressControl('Sunday', 'checkbox');
+    await pressControl('Save');
 
     expect(screen.getByText('Weekdays')).toBeOnTheScreen();
     expect(listSchedule(services.notifier)).toEqual([1, 2, 3, 4, 5].map((day) => `20:00 ${day}`));
@@ -52,9 +52,9 @@ describe('editing', () => {
     });
     await openTab('Settings');
 
-    await press(/^Edit reminder, 8:00\sAM, Mon, Tue/);
+    await pressControl(/^Edit reminder, 8:00\sAM, Mon, Tue/);
     await pickDateTime('Time', '09:15');
-    await press('Save');
+    await pressControl('Save');
 
     expect(listSchedule(services.notifier)).toEqual(['09:15 1', '09:15 2', '18:00 5', '18:00 6']);
   });
@@ -64,10 +64,10 @@ describe('editing', () => {
       seedReminder(database, { weekdays: [3] }),
     );
     await openTab('Settings');
-    await press(/^Edit reminder/);
+    await pressControl(/^Edit reminder/);
 
-    await press('Wednesday', 'checkbox');
-    await press('Save');
+    await pressControl('Wednesday', 'checkbox');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
     expect(listReminders(database)).toMatchObject([{ weekdays: [3] }]);
@@ -77,10 +77,10 @@ describe('editing', () => {
     const { services } = await renderWithPermission(seedReminder);
     await openTab('Settings');
 
-    await press(EVENING_SWITCH, 'switch');
+    await pressControl(EVENING_SWITCH, 'switch');
     expect(listSchedule(services.notifier)).toEqual([]);
 
-    await press(EVENING_SWITCH, 'switch');
+    await pressControl(EVENING_SWITCH, 'switch');
     expect(listSchedule(services.notifier)).toEqual(['20:30 daily']);
   });
 
@@ -88,9 +88,9 @@ describe('editing', () => {
     const { services } = await renderWithPermission(seedReminder);
     await openTab('Settings');
 
-    await press(/^Edit reminder/);
-    await press('Delete reminder');
-    await press('Delete');
+    await pressControl(/^Edit reminder/);
+    await pressControl('Delete reminder');
+    await pressControl('Delete');
 
     expect(screen.queryByRole('switch', { name: EVENING_SWITCH })).toBeNull();
     expect(listSchedule(services.notifier)).toEqual([]);
@@ -103,8 +103,8 @@ describe('permission', () => {
     services.notifier.state.promptAnswer = 'denied';
 
     await addReminder('20:30');
-    await press(EVENING_SWITCH, 'switch');
-    await press('Open system settings');
+    await pressControl(EVENING_SWITCH, 'switch');
+    await pressControl('Open system settings');
 
     expect(getEveningSwitch()).not.toBeChecked();
     expect(listReminders(database)).toMatchObject([{ isEnabled: false, notificationIds: [] }]);
@@ -115,7 +115,7 @@ describe('permission', () => {
     const { services } = await renderApp({ prepare: (_, database) => seedReminder(database) });
     await openTab('Settings');
 
-    await press('Allow notifications');
+    await pressControl('Allow notifications');
 
     expect(screen.queryByText(DENIED_TEXT)).toBeNull();
     expect(listSchedule(services.notifier)).toEqual(['20:30 daily']);
@@ -159,7 +159,7 @@ describe('the limit of 64 notifications', () => {
     });
     await openTab('Settings');
 
-    await press(EVENING_SWITCH, 'switch');
+    await pressControl(EVENING_SWITCH, 'switch');
 
     expect(screen.getByText(/can schedule 64/)).toBeOnTheScreen();
     expect(getEveningSwitch()).not.toBeChecked();
@@ -183,7 +183,7 @@ describe('failures', () => {
     await openTab('Settings');
     services.databaseStorage.state.isWriteFailing = true;
 
-    await press(EVENING_SWITCH, 'switch');
+    await pressControl(EVENING_SWITCH, 'switch');
 
     expect(screen.getByText('Couldn’t save that. Please try again.')).toBeOnTheScreen();
     expect(getEveningSwitch()).toBeChecked();

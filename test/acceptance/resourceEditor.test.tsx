@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { listUserResources } from '../../src/db/resources';
-import { enterText, press } from '../actions';
+import { enterText, pressControl } from '../actions';
 import { openResources, seedResource } from '../resources';
 
 async function openNewResource(typeLabel: string, value: string) {
   const app = await openResources();
-  await press('Add resource');
-  await press(typeLabel, 'radio');
+  await pressControl('Add resource');
+  await pressControl(typeLabel, 'radio');
   await enterText('Title', 'Support group');
   await enterText(/^(Phone number|Web address)$/, value);
   return app;
@@ -15,7 +15,7 @@ async function openNewResource(typeLabel: string, value: string) {
 
 async function openTherapistMenu() {
   const app = await openResources({ prepare: (_, database) => seedResource(database) });
-  await press(/^Options for My therapist/);
+  await pressControl(/^Options for My therapist/);
   return app;
 }
 
@@ -26,9 +26,9 @@ test.each([
 ])('a %s resource typed as %j is listed and opens', async (typeLabel, value, expectedLink) => {
   const { services } = await openNewResource(typeLabel, value);
   await enterText('Note', 'Tuesdays');
-  await press('Save');
+  await pressControl('Save');
 
-  await press(/^Support group, .* · Tuesdays$/);
+  await pressControl(/^Support group, .* · Tuesdays$/);
 
   expect(services.links.openedLinks).toEqual([expectedLink]);
 });
@@ -39,7 +39,7 @@ test.each([
 ])('the %s value %j is refused and stays in its field', async (typeLabel, value, expectedError) => {
   const { database } = await openNewResource(typeLabel, value);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert', { name: expectedError })).toBeOnTheScreen();
   expect(screen.getByDisplayValue(value)).toBeOnTheScreen();
@@ -54,7 +54,7 @@ test.each([
   const { database } = await openNewResource('Phone', '555-0142');
   await enterText(label, text);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert', { name: expectedError })).toBeOnTheScreen();
   expect(listUserResources(database)).toEqual([]);
@@ -65,7 +65,7 @@ test('a title may end in an emoji at its 80th character', async () => {
   const title = `${'a'.repeat(79)}🌿`;
   await enterText('Title', title);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(listUserResources(database)).toMatchObject([{ title }]);
 });
@@ -73,8 +73,8 @@ test('a title may end in an emoji at its 80th character', async () => {
 test('leaving with typed text asks first', async () => {
   await openNewResource('Phone', '555-0142');
 
-  await press('Back');
-  await press('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(screen.getByDisplayValue('Support group')).toBeOnTheScreen();
 });
@@ -82,21 +82,21 @@ test('leaving with typed text asks first', async () => {
 test('a failed save keeps the input, and a retry stores one resource', async () => {
   const { services, database } = await openNewResource('Phone', '555-0142');
   services.databaseStorage.state.isWriteFailing = true;
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText('Couldn’t save that. Please try again.')).toBeOnTheScreen();
 
   services.databaseStorage.state.isWriteFailing = false;
-  await press('Save');
+  await pressControl('Save');
 
   expect(listUserResources(database)).toMatchObject([{ value: '555-0142' }]);
 });
 
 test('editing replaces the resource in the list', async () => {
   const { database } = await openTherapistMenu();
-  await press('Edit');
+  await pressControl('Edit');
 
   await enterText('Phone number', '555-0199');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'My therapist, Call 555-0199' })).toBeOnTheScreen();
   expect(listUserResources(database)).toHaveLength(1);
@@ -104,20 +104,20 @@ test('editing replaces the resource in the list', async () => {
 
 test('deleting from the menu removes the resource only after confirmation', async () => {
   const { database } = await openTherapistMenu();
-  await press('Delete');
+  await pressControl('Delete');
   expect(listUserResources(database)).toHaveLength(1);
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(screen.queryByText('My therapist')).toBeNull();
 });
 
 test('deleting from the editor returns to the list', async () => {
   await openTherapistMenu();
-  await press('Edit');
+  await pressControl('Edit');
 
-  await press('Delete resource');
-  await press('Delete');
+  await pressControl('Delete resource');
+  await pressControl('Delete');
 
   expect(screen.getByText('Add someone you trust')).toBeOnTheScreen();
 });
@@ -126,8 +126,8 @@ test('a failed deletion is reported and keeps the resource', async () => {
   const { services } = await openTherapistMenu();
   services.databaseStorage.state.isWriteFailing = true;
 
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
   expect(screen.getByText('Couldn’t delete that resource. Please try again.')).toBeOnTheScreen();
   expect(screen.getByText('My therapist')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { createLinks } from '../../src/device/links';
-import { press } from '../actions';
+import { pressControl } from '../actions';
 import { openResources, seedResource } from '../resources';
 
 // The mock has no canOpenURL, so a call to it would fail these tests.
@@ -36,7 +36,7 @@ const CASES = [
 test.each(CASES)('a tap passes $url to the library', async ({ row, open, url }) => {
   await openResourcesWithRealAdapter();
 
-  await press(row);
+  await pressControl(row);
 
   expect(jest.mocked(open).mock.calls).toEqual([[url]]);
   expect(screen.queryByRole('heading', { name: /didn’t/ })).toBeNull();
@@ -46,7 +46,7 @@ test.each(CASES)('a rejection shows $shownValue as selectable text', async (test
   await openResourcesWithRealAdapter();
   jest.mocked(testCase.open).mockRejectedValueOnce(new Error('Unable to open URL'));
 
-  await press(testCase.row);
+  await pressControl(testCase.row);
 
   expect(screen.getByText(testCase.shownValue)).toHaveProp('selectable', true);
 });
@@ -55,7 +55,7 @@ test('a rejected text shows its keyword', async () => {
   await openResourcesWithRealAdapter();
   jest.mocked(openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
 
-  await press(/^Crisis Text Line/);
+  await pressControl(/^Crisis Text Line/);
 
   expect(screen.getByText('You can text HOME to this number.')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test.each([
 ] as const)('the stored $type value $value is shown but never opened', async (resource) => {
   await openResourcesWithRealAdapter(resource);
 
-  await press(/^My therapist/);
+  await pressControl(/^My therapist/);
 
   expect(openURL).not.toHaveBeenCalled();
   expect(openBrowserAsync).not.toHaveBeenCalled();

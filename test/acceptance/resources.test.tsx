@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { hideResource } from '../../src/db/resources';
-import { openTab, press } from '../actions';
+import { openTab, pressControl } from '../actions';
 import { listEventNames } from '../analytics';
 import { openResources } from '../resources';
 
@@ -17,13 +17,13 @@ function openResourcesIn(regionCode: string | null, uses24HourClock = false) {
 }
 
 async function chooseRegion(name: string) {
-  await press(/^Region, /);
-  await press(name, 'radio');
+  await pressControl(/^Region, /);
+  await pressControl(name, 'radio');
 }
 
 async function hideLine(title: string) {
-  await press(new RegExp(`^Options for ${title}`));
-  await press('Hide');
+  await pressControl(new RegExp(`^Options for ${title}`));
+  await pressControl('Hide');
 }
 
 describe('regions', () => {
@@ -89,7 +89,7 @@ describe('help categories', () => {
   test('a category lists its lines with their instructions', async () => {
     await openResources();
 
-    await press('Veterans');
+    await pressControl('Veterans');
 
     expect(screen.getByText('Call 988\n24/7 · Dial 988, then press 1.')).toBeOnTheScreen();
   });
@@ -103,10 +103,10 @@ describe('help categories', () => {
 
   test('a category whose last line is hidden leads to the hidden resources', async () => {
     await openResources();
-    await press('Alcohol and drugs');
+    await pressControl('Alcohol and drugs');
 
     await hideLine('SAMHSA');
-    await press('See hidden resources');
+    await pressControl('See hidden resources');
 
     expect(screen.getByRole('button', { name: /^Show SAMHSA/ })).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe('hiding', () => {
   test('a bundled line offers Hide but neither Edit nor Delete', async () => {
     await openResources();
 
-    await press(/^Options for Crisis Text Line/);
+    await pressControl(/^Options for Crisis Text Line/);
 
     expect(screen.getByRole('button', { name: 'Hide' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
@@ -129,9 +129,9 @@ describe('hiding', () => {
     await openTab('Resources');
     expect(screen.queryByText(TEXT_LINE)).toBeNull();
 
-    await press('Hidden resources, 1');
-    await press(/^Show Crisis Text Line/);
-    await press('Done');
+    await pressControl('Hidden resources, 1');
+    await pressControl(/^Show Crisis Text Line/);
+    await pressControl('Done');
 
     expect(screen.getByText(TEXT_LINE)).toBeOnTheScreen();
   });
@@ -140,7 +140,7 @@ describe('hiding', () => {
     await openResources();
     await hideLine(TEXT_LINE);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText(TEXT_LINE)).toBeOnTheScreen();
   });
@@ -150,8 +150,8 @@ describe('hiding', () => {
     await hideLine('Tele-MANAS');
     await hideLine('Find A Helpline');
 
-    await press('Get help now');
-    await press(/^Tele-MANAS/);
+    await pressControl('Get help now');
+    await pressControl(/^Tele-MANAS/);
 
     expect(services.links.openedLinks).toEqual([{ kind: 'phone', phoneNumber: '14416' }]);
   });
@@ -175,10 +175,10 @@ describe('hiding', () => {
   test('a failed Show is reported and leaves the line hidden', async () => {
     const { services } = await openResources();
     await hideLine(TEXT_LINE);
-    await press('Hidden resources, 1');
+    await pressControl('Hidden resources, 1');
     services.databaseStorage.state.isWriteFailing = true;
 
-    await press(/^Show Crisis Text Line/);
+    await pressControl(/^Show Crisis Text Line/);
 
     expect(screen.getByText('Couldn’t save that. Please try again.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Show Crisis Text Line/ })).toBeOnTheScreen();
@@ -188,10 +188,10 @@ describe('hiding', () => {
 test('using Resources sends no analytics event', async () => {
   const { services } = await openResources();
 
-  await press(/^Crisis Text Line/);
+  await pressControl(/^Crisis Text Line/);
   await hideLine(TEXT_LINE);
-  await press('Veterans');
-  await press('Get help now');
+  await pressControl('Veterans');
+  await pressControl('Get help now');
 
   expect(listEventNames(services)).toEqual(['app_opened']);
 });

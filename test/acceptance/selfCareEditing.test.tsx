@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, openTab, press } from '../actions';
+import { enterText, openTab, pressControl } from '../actions';
 import { getTask, listCompletionDates, listShownTitles, openChecklist } from '../checklist';
 import { advanceTime } from '../renderApp';
 
@@ -15,7 +15,7 @@ describe('editing', () => {
     await openChecklist([]);
     expect(screen.getByText('Add things that help you feel better.')).toBeOnTheScreen();
 
-    await press('Add Slow breathing');
+    await pressControl('Add Slow breathing');
 
     expect(listShownTitles()).toEqual(['Slow breathing']);
     expect(screen.queryByRole('button', { name: 'Add Slow breathing' })).toBeNull();
@@ -24,20 +24,20 @@ describe('editing', () => {
   test('a new task is trimmed and appended', async () => {
     await openChecklist(['Stretch']);
 
-    await press('Add task');
+    await pressControl('Add task');
     await enterText('Title', '  Call\nMum ');
-    await press('Save');
+    await pressControl('Save');
 
     expect(listShownTitles()).toEqual(['Stretch', 'Call Mum']);
   });
 
   test('renaming keeps the task’s position and completion', async () => {
     await openChecklist(['Stretch', 'Walk']);
-    await press('Stretch', 'checkbox');
+    await pressControl('Stretch', 'checkbox');
 
-    await press('Edit Stretch');
+    await pressControl('Edit Stretch');
     await enterText('Title', 'Yoga');
-    await press('Save');
+    await pressControl('Save');
 
     expect(listShownTitles()).toEqual(['Yoga', 'Walk']);
     expect(getTask('Yoga')).toBeChecked();
@@ -45,11 +45,11 @@ describe('editing', () => {
 
   test('deleting a task deletes its completions', async () => {
     const { database } = await openChecklist(['Stretch', 'Walk']);
-    await press('Stretch', 'checkbox');
+    await pressControl('Stretch', 'checkbox');
 
-    await press('Edit Stretch');
-    await press('Delete task');
-    await press('Delete');
+    await pressControl('Edit Stretch');
+    await pressControl('Delete task');
+    await pressControl('Delete');
 
     expect(listShownTitles()).toEqual(['Walk']);
     expect(listCompletionDates(database)).toEqual([]);
@@ -60,10 +60,10 @@ describe('editing', () => {
     ['a'.repeat(81), 'That’s 1 character too long.'],
   ])('the title "%s" is refused with its reason', async (title, message) => {
     const { database } = await openChecklist([]);
-    await press('Add task');
+    await pressControl('Add task');
 
     await enterText('Title', title);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(database.getAllSync('SELECT id FROM tasks', [])).toEqual([]);
@@ -73,20 +73,20 @@ describe('editing', () => {
     const title = `${'a'.repeat(79)}🌱`;
     await openChecklist([]);
 
-    await press('Add task');
+    await pressControl('Add task');
     await enterText('Title', title);
-    await press('Save');
+    await pressControl('Save');
 
     expect(listShownTitles()).toEqual([title]);
   });
 
   test('Back asks before a typed title is discarded', async () => {
     await openChecklist([]);
-    await press('Add task');
+    await pressControl('Add task');
     await enterText('Title', 'Walk');
 
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByDisplayValue('Walk')).toBeOnTheScreen();
   });
@@ -123,8 +123,8 @@ describe('when a write fails', () => {
   }
 
   test.each([
-    ['checking a task', () => press('A', 'checkbox')],
-    ['adding an idea', () => press('Add Stretch')],
+    ['checking a task', () => pressControl('A', 'checkbox')],
+    ['adding an idea', () => pressControl('Add Stretch')],
   ])('%s shows an error and changes nothing', async (_, runAction) => {
     await openFailingChecklist();
 
@@ -137,23 +137,23 @@ describe('when a write fails', () => {
 
   test('the editor keeps the title, and a second Save works', async () => {
     const { databaseStorage } = await openFailingChecklist();
-    await press('Add task');
+    await pressControl('Add task');
     await enterText('Title', 'Walk');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
 
     databaseStorage.state.isWriteFailing = false;
-    await press('Save');
+    await pressControl('Save');
 
     expect(listShownTitles()).toEqual(['A', 'B', 'Walk']);
   });
 
   test('deleting shows an error and keeps the editor open', async () => {
     await openFailingChecklist();
-    await press('Edit A');
+    await pressControl('Edit A');
 
-    await press('Delete task');
-    await press('Delete');
+    await pressControl('Delete task');
+    await pressControl('Delete');
 
     expect(screen.getByText('Couldn’t delete the task. Please try again.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('A')).toBeOnTheScreen();

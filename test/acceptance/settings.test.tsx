@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSettings } from '../../src/db/settings';
-import { logMood, openTab, press } from '../actions';
+import { logMood, openTab, pressControl } from '../actions';
 import { renderApp, type RenderOptions } from '../renderApp';
 
 async function openSettings(options?: RenderOptions) {
@@ -27,7 +27,7 @@ test('counts only the active triggers', async () => {
 test('About shows the version, the privacy policy and that the app is not medical care', async () => {
   await openSettings();
 
-  await press(/^About/);
+  await pressControl(/^About/);
 
   expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Privacy policy' })).toBeOnTheScreen();
@@ -37,12 +37,12 @@ test('About shows the version, the privacy policy and that the app is not medica
 describe('health', () => {
   test('asks for a skipped permission, which iOS reports only as requested', async () => {
     await openSettings({ prepare: ({ health }) => void (health.state.promptAnswer = 'requested') });
-    await press('Health, Not set up');
+    await pressControl('Health, Not set up');
 
-    await press('Add my steps');
+    await pressControl('Add my steps');
     expect(screen.getByText(/doesn’t tell apps what you chose/)).toBeOnTheScreen();
 
-    await press('Back');
+    await pressControl('Back');
     expect(getRow('Health, Requested')).toBeOnTheScreen();
   });
 
@@ -53,9 +53,9 @@ describe('health', () => {
     jest.spyOn(services.health, 'openSettings').mockImplementation(async () => {
       services.health.state.permissionStatus = 'granted';
     });
-    await press('Health, Not allowed');
+    await pressControl('Health, Not allowed');
 
-    await press('Open health settings');
+    await pressControl('Open health settings');
     await leaveAndReturn();
 
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
@@ -66,7 +66,7 @@ describe('health', () => {
       prepare: ({ health }) => void (health.state.permissionStatus = 'unavailable'),
     });
 
-    await press('Health, Not available');
+    await pressControl('Health, Not available');
 
     expect(screen.queryByRole('button', { name: /steps|health/ })).toBeNull();
   });
@@ -78,9 +78,9 @@ describe('health', () => {
         jest.spyOn(health, 'openSettings').mockRejectedValue(new Error('No service'));
       },
     });
-    await press('Health, Unknown');
+    await pressControl('Health, Unknown');
 
-    await press('Open health settings');
+    await pressControl('Open health settings');
 
     expect(screen.getByText(/Couldn’t open your health app/)).toBeOnTheScreen();
   });
@@ -89,10 +89,10 @@ describe('health', () => {
 describe('location', () => {
   test('asks for a skipped permission', async () => {
     await openSettings();
-    await press('Location, Not set up');
+    await pressControl('Location, Not set up');
 
-    await press('Add my location');
-    await press('Back');
+    await pressControl('Add my location');
+    await pressControl('Back');
 
     expect(getRow('Location, On')).toBeOnTheScreen();
   });
@@ -101,10 +101,10 @@ describe('location', () => {
     const { services } = await openSettings({
       prepare: ({ location }) => void (location.state.promptAnswer = 'denied'),
     });
-    await press(/^Location/);
-    await press('Add my location');
+    await pressControl(/^Location/);
+    await pressControl('Add my location');
 
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
 
     expect(services.links.openedLinks).toEqual([{ kind: 'settings' }]);
   });
@@ -114,9 +114,9 @@ describe('location', () => {
       prepare: ({ location }) => void (location.state.permissionStatus = 'granted'),
     });
     const getCurrentLocation = jest.spyOn(services.location, 'getCurrentLocation');
-    await press('Location, On');
-    await press('Add to check-ins', 'switch');
-    await press('Back');
+    await pressControl('Location, On');
+    await pressControl('Add to check-ins', 'switch');
+    await pressControl('Back');
     expect(getRow('Location, Off')).toBeOnTheScreen();
 
     await openTab('Home');
@@ -130,7 +130,7 @@ test('a failed write leaves a switch unchanged and says so', async () => {
   const { services, database } = await openSettings();
   services.databaseStorage.state.isWriteFailing = true;
 
-  await press('Anonymous usage counts', 'switch');
+  await pressControl('Anonymous usage counts', 'switch');
 
   expect(screen.getByText(/Couldn’t save that/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Anonymous usage counts' })).toBeChecked();

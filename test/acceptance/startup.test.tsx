@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '../actions';
+import { pressControl } from '../actions';
 import { listAllCheckIns } from '../database';
 import { renderApp } from '../renderApp';
 
@@ -16,7 +16,7 @@ test('Retry opens the journal with its data once the database is readable again'
   expect(screen.getByText('Your journal didn’t open')).toBeOnTheScreen();
 
   services.databaseStorage.state.openFailure = 'none';
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('button', { name: /^Good at/ })).toBeOnTheScreen();
 });
@@ -24,7 +24,7 @@ test('Retry opens the journal with its data once the database is readable again'
 test('a Retry that fails again says so', async () => {
   await renderWithOpenFailure('unreadable');
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Your journal still won’t open.')).toBeOnTheScreen();
 });
@@ -54,8 +54,8 @@ test('a failed migration shows the error screen and overwrites nothing', async (
 test('cancelling "Start again empty" keeps the database', async () => {
   const { services } = await renderWithOpenFailure('unreadable');
 
-  await press('Start again empty');
-  await press('Cancel');
+  await pressControl('Start again empty');
+  await pressControl('Cancel');
 
   expect(listAllCheckIns(services.databaseStorage.getDatabase())).toHaveLength(1);
 });
@@ -63,8 +63,8 @@ test('cancelling "Start again empty" keeps the database', async () => {
 test('confirming "Start again empty" opens onboarding on a new database', async () => {
   const { services } = await renderWithOpenFailure('unreadable');
 
-  await press('Start again empty');
-  await press('Erase and start again');
+  await pressControl('Start again empty');
+  await pressControl('Erase and start again');
 
   expect(screen.getByRole('button', { name: 'Skip setup' })).toBeOnTheScreen();
   expect(listAllCheckIns(services.databaseStorage.getDatabase())).toEqual([]);
@@ -74,8 +74,8 @@ test('a failed erase says so', async () => {
   const { services } = await renderWithOpenFailure('unreadable');
   jest.spyOn(services.databaseStorage, 'deleteDatabase').mockRejectedValue(new Error('EIO'));
 
-  await press('Start again empty');
-  await press('Erase and start again');
+  await pressControl('Start again empty');
+  await pressControl('Erase and start again');
 
   expect(screen.getByText(/^Couldn’t erase the journal/)).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('a read that fails during a render shows an error screen from which Retry r
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   database.execSync('ALTER TABLE renamed RENAME TO checkIns');
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('No check-ins yet today.')).toBeOnTheScreen();
   consoleSpy.mockRestore();

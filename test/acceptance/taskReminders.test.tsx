@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { listReminders } from '../../src/db/reminders';
-import { enterText, openTab, pickDateTime, press } from '../actions';
+import { enterText, openTab, pickDateTime, pressControl } from '../actions';
 import { listSchedule, renderWithPermission, seedNotifications, seedTask } from '../reminders';
 import { renderApp } from '../renderApp';
 
 async function startTaskWithReminder(title: string) {
   await openTab('Self-Care');
-  await press('Add task');
+  await pressControl('Add task');
   await enterText('Title', title);
-  await press('Daily reminder', 'switch');
+  await pressControl('Daily reminder', 'switch');
 }
 
 async function openWalkEditor(isEnabled: boolean) {
@@ -17,7 +17,7 @@ async function openWalkEditor(isEnabled: boolean) {
     seedTask(database, 'Walk', { time: '08:00', isEnabled }),
   );
   await openTab('Self-Care');
-  await press(/^Edit Walk/);
+  await pressControl(/^Edit Walk/);
   return app;
 }
 
@@ -30,7 +30,7 @@ test('a task’s reminder is daily, and its notification omits the title', async
 
   await startTaskWithReminder('Take sertraline');
   await pickDateTime('Time', '08:00');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/^8:00\sAM$/)).toBeOnTheScreen();
   expect(listSchedule(notifier)).toEqual(['08:00 daily']);
@@ -41,20 +41,20 @@ test('changing 08:00 to 09:00 schedules only 09:00, and deleting the task nothin
   const { services } = await openWalkEditor(true);
 
   await pickDateTime('Time', '09:00');
-  await press('Save');
+  await pressControl('Save');
   expect(listSchedule(services.notifier)).toEqual(['09:00 daily']);
 
-  await press(/^Edit Walk/);
-  await press('Delete task');
-  await press('Delete');
+  await pressControl(/^Edit Walk/);
+  await pressControl('Delete task');
+  await pressControl('Delete');
   expect(listSchedule(services.notifier)).toEqual([]);
 });
 
 test('switching the reminder off removes it', async () => {
   const { services, database } = await openWalkEditor(true);
 
-  await press('Daily reminder', 'switch');
-  await press('Save');
+  await pressControl('Daily reminder', 'switch');
+  await pressControl('Save');
 
   expect(listReminders(database)).toEqual([]);
   expect(listSchedule(services.notifier)).toEqual([]);
@@ -66,7 +66,7 @@ describe('a reminder that a restore left off', () => {
     expect(getSwitch()).not.toBeChecked();
 
     await enterText('Title', 'Run');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/^8:00\sAM · Off$/)).toBeOnTheScreen();
     expect(listSchedule(services.notifier)).toEqual([]);
@@ -75,8 +75,8 @@ describe('a reminder that a restore left off', () => {
   test('can be switched on at its stored time', async () => {
     const { services } = await openWalkEditor(false);
 
-    await press('Daily reminder', 'switch');
-    await press('Save');
+    await pressControl('Daily reminder', 'switch');
+    await pressControl('Save');
 
     expect(listSchedule(services.notifier)).toEqual(['08:00 daily']);
   });
@@ -84,8 +84,8 @@ describe('a reminder that a restore left off', () => {
   test('can be removed', async () => {
     const { database } = await openWalkEditor(false);
 
-    await press('Remove reminder');
-    await press('Save');
+    await pressControl('Remove reminder');
+    await pressControl('Save');
 
     expect(listReminders(database)).toEqual([]);
   });
@@ -104,7 +104,7 @@ describe('without permission', () => {
     expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
     expect(getSwitch()).not.toBeChecked();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(listReminders(database)).toMatchObject([{ time: '09:00', isEnabled: false }]);
   });
@@ -124,7 +124,7 @@ describe('without permission', () => {
     await leaveAndReturn();
 
     await enterText('Title', 'Run');
-    await press('Save');
+    await pressControl('Save');
 
     expect(listReminders(database)).toMatchObject([{ isEnabled: true }]);
   });
@@ -134,7 +134,7 @@ test('a 65th notification is refused, and the title is kept', async () => {
   await renderWithPermission((database) => seedNotifications(database, 64));
 
   await startTaskWithReminder('Walk');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/can schedule 64/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Walk')).toBeOnTheScreen();

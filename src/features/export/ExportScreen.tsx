@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { ListCard } from '../../components/Card';
-import { DateTimeRow } from '../../components/DateTimeRow';
+import { DateRangeCard } from '../../components/DateRangeCard';
 import { FileSummary } from '../../components/FileSummary';
 import { NavigationHeader } from '../../components/Headers';
 import { SwitchRow } from '../../components/ListRow';
@@ -9,7 +9,8 @@ import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ShareButton } from '../../components/ShareButton';
-import { countExportRows, getJournalRange } from '../../db/exportRows';
+import { getJournalRange } from '../../db/checkIns';
+import { countExportRows } from '../../db/exportRows';
 import { showErrorToast } from '../../hooks/toasts';
 import { useAnalytics } from '../../hooks/useAnalytics';
 import { useLocalDate } from '../../hooks/useClockValue';
@@ -18,14 +19,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { createCsvFile, getCsvFileName, type CsvOptions } from './csv';
-import {
-  changeEndDate,
-  changeStartDate,
-  RANGE_PRESETS,
-  resolveRange,
-  type RangePreset,
-  type RangeSelection,
-} from './exportRange';
+import { RANGE_PRESETS, resolveRange, type RangePreset, type RangeSelection } from './exportRange';
 
 function ExportButton({ options, isEmpty }: { options: CsvOptions; isEmpty: boolean }): ReactNode {
   const { fileTransfer } = useServices();
@@ -83,22 +77,7 @@ export function ExportScreen(): ReactNode {
         value={typeof selection === 'object' ? 'custom' : selection}
         onChange={(preset) => setSelection(preset === 'custom' ? range : preset)}
       />
-      <ListCard>
-        <DateTimeRow
-          title="From"
-          mode="date"
-          value={range.startDate}
-          maximumDate={maximumDate}
-          onChange={(startDate) => setSelection(changeStartDate(range, startDate))}
-        />
-        <DateTimeRow
-          title="To"
-          mode="date"
-          value={range.endDate}
-          maximumDate={maximumDate}
-          onChange={(endDate) => setSelection(changeEndDate(range, endDate))}
-        />
-      </ListCard>
+      <DateRangeCard range={range} maximumDate={maximumDate} onChange={setSelection} />
       <ListCard>
         <SwitchRow
           icon="document-text-outline"

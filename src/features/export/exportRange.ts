@@ -25,13 +25,3 @@ export function resolveRange(
     selection === 'all' ? journalRange?.startDate : getRangeEndingOn(today, selection).startDate;
   return { startDate: startDate ?? today, endDate };
 }
-
-/** Moves the end of `range` too, if it would precede `startDate`. */
-export function changeStartDate({ endDate }: DateRange, startDate: LocalDate): DateRange {
-  return { startDate, endDate: endDate < startDate ? startDate : endDate };
-}
-
-/** Moves the start of `range` too, if it would follow `endDate`. */
-export function changeEndDate({ startDate }: DateRange, endDate: LocalDate): DateRange {
-  return { startDate: startDate > endDate ? endDate : startDate, endDate };
-}

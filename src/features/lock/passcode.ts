@@ -2,7 +2,7 @@ import type { Services } from '../../services/services';
 
 type PasscodeServices = Pick<Services, 'crypto' | 'passcodeStore'>;
 
-export type VerificationResult = 'match' | 'mismatch' | 'unreadable';
+type VerificationResult = 'match' | 'mismatch' | 'unreadable';
 
 const HASH_VERSION = 'v1';
 

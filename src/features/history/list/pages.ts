@@ -7,7 +7,7 @@ import type { Database } from '../../../services/database';
 const PAGE_SIZE = 40;
 
 /** The pages of the list that are loaded so far. */
-export interface LoadedPages {
+interface LoadedPages {
   filter: CheckInFilter;
   checkIns: StoredCheckIn[];
   averageMoodsByDate: Map<LocalDate, number>;
