@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -81,8 +81,10 @@ function SheetPanel({ title, message, artwork, footer, onClose, children }: Shee
 /** A bottom sheet that is open while it is mounted and its screen has focus. */
 export function Sheet(props: SheetProps): ReactNode {
   const isFocused = useIsScreenFocused();
+  // A screen that regains focus paints first, and its sheet follows.
+  const isFocusPainted = useDeferredValue(isFocused);
   useEffect(() => Keyboard.dismiss(), []);
-  if (!isFocused) return null;
+  if (!isFocused || !isFocusPainted) return null;
   return (
     <Overlay>
       <SheetPanel {...props} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
@@ -32,6 +32,8 @@ export function SelfCareScreen(): ReactNode {
   const tasks = useDatabaseQuery(listChecklistTasks, useLocalDate());
   const { addTask, toggleTask, moveTask } = useChecklistActions(tasks);
   const [isDragging, setIsDragging] = useState(false);
+  // The ideas render in a second pass, so that they do not delay the checklist.
+  const isListPainted = useDeferredValue(true, false);
   // The list keeps its own order after a drop, so this key remounts it if the write failed.
   const [failedDropCount, setFailedDropCount] = useState(0);
 
@@ -82,7 +84,7 @@ export function SelfCareScreen(): ReactNode {
         data={tasks}
         keyExtractor={(task) => task.id}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListFooterComponent={isListPainted ? footer : null}
         containerStyle={styles.container}
         contentContainerStyle={styles.content}
         activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
