@@ -17,6 +17,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  // Four segments fit the narrowest phone only with less padding.
+  const paddingClass = options.length > 3 ? 'px-1.5' : 'px-2.5';
   return (
     <View
       role="radiogroup"
@@ -35,7 +37,7 @@ export function SegmentedControl<Value>({
             className="min-h-11 min-w-14 grow p-[3px]"
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] border px-1.5 py-1 ${isSelected ? 'border-border bg-surface' : 'border-transparent'}`}
+              className={`grow items-center justify-center rounded-[11px] border py-1 ${paddingClass} ${isSelected ? 'border-border bg-surface' : 'border-transparent'}`}
             >
               <Text variant="smallStrong" color={isSelected ? 'text' : 'textSecondary'}>
                 {option.label}

@@ -1,8 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { toast, Toaster } from 'sonner-native';
 
 import { dismissToast, subscribeToToasts, type ToastMessage } from '../hooks/toasts';
+import { durations } from '../theme/motion';
 import { Icon } from './Icon';
 import { useEdgePadding } from './Screen';
 import { Text } from './Text';
@@ -10,11 +12,15 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-const TOAST_MARGIN = 8;
+const TOAST_MARGIN = 6;
+const TOAST_ANIMATION = {
+  enter: FadeInUp.duration(durations.medium),
+  exit: FadeOutUp.duration(durations.short),
+};
 
 function ToastContent({ kind, text, action }: ToastMessage): ReactNode {
   return (
-    <View className="mx-5 min-h-13 flex-row items-center gap-3 rounded-control bg-text pl-4">
+    <View className="mx-3 min-h-13 flex-row items-center gap-3 rounded-control bg-text pl-4">
       <Icon name={kind === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
       <Text role="alert" variant="bodyStrong" color="background" className="flex-1 py-3 pr-4">
         {text}
@@ -53,5 +59,11 @@ export function ToastHost(): ReactNode {
   // The library's store is global, and would show the last toast again in the next host.
   useEffect(() => () => replaceToast(null), []);
   // A full-window overlay would be outside the app switcher's blur.
-  return <Toaster fullWindowOverlay={false} offset={useEdgePadding().top + TOAST_MARGIN} />;
+  return (
+    <Toaster
+      animation={TOAST_ANIMATION}
+      fullWindowOverlay={false}
+      offset={useEdgePadding().top + TOAST_MARGIN}
+    />
+  );
 }
