@@ -11,7 +11,7 @@ import { DraftStoreContext, useDraft, useDraftStore } from './draftStore';
 import { useLatestDraft } from './LatestDraftProvider';
 import { requestReadings } from './readings';
 
-/** Closes the flow after Save, and asks before unsaved input is discarded. */
+/** Closes the flow once its draft is saved or discarded, and asks before input is discarded. */
 function FlowExit(): ReactNode {
   const navigation = useNavigation();
   const draftStore = useDraftStore();
